@@ -1,0 +1,14 @@
+import { deburr } from 'es-toolkit';
+
+/** Removes case and accents: "Niccolò D’Amico" becomes "niccolo d'amico". */
+export function normalizeText(text: string): string {
+  return deburr(text).toLowerCase().replaceAll('’', "'").trim();
+}
+
+/** Returns true when every word of `query` occurs in `text`, ignoring case and accents. */
+export function matchesSearch(text: string, query: string): boolean {
+  const normalizedText = normalizeText(text);
+  return normalizeText(query)
+    .split(/\s+/)
+    .every((word) => normalizedText.includes(word));
+}
