@@ -1,0 +1,46 @@
+import { partition } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BookExamAction } from '../../hooks/exams/useBookExam';
+import { type ExamOffer, isOpenNow } from '../../hooks/exams/useExamOffers';
+import { EmptyState } from '../ui/EmptyState';
+import { ScreenList } from '../ui/ScreenList';
+import { SectionHeader } from '../ui/SectionHeader';
+import { ExamOfferCard } from './ExamOfferCard';
+
+interface OpenSessionListProps {
+  offers: ExamOffer[];
+  action: BookExamAction;
+  onShowBookings: () => void;
+}
+
+export function OpenSessionList({
+  offers,
+  action,
+  onShowBookings,
+}: OpenSessionListProps): ReactNode {
+  const { t } = useTranslation();
+  const [openOffers, laterOffers] = partition(offers, isOpenNow);
+  return (
+    <ScreenList
+      sections={[
+        { key: 'open', items: openOffers },
+        {
+          key: 'later',
+          header: <SectionHeader title={t('booking.openingLater')} />,
+          items: laterOffers,
+        },
+      ]}
+      getItemKey={({ session }) => session.id}
+      renderItem={(offer) => <ExamOfferCard offer={offer} action={action} />}
+      emptyState={
+        <EmptyState
+          illustration="exams"
+          title={t('booking.empty.sessionsTitle')}
+          message={t('booking.empty.sessionsMessage')}
+          action={{ label: t('booking.empty.sessionsAction'), onPress: onShowBookings }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { createContext, type ReactNode, useContext, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, spacing } from '../../constants/theme';
+import { createStylesHook } from '../../contexts/ThemeContext';
+import { ScreenHeader } from './ScreenHeader';
+
+interface ScreenLayout {
+  /** Padding that keeps scrolling content clear of the header and the home indicator. */
+  contentPadding: { paddingTop: number; paddingBottom: number; paddingHorizontal: number };
+  footerHeight: number;
+}
+
+const ScreenLayoutContext = createContext<ScreenLayout>({
+  contentPadding: { paddingTop: 0, paddingBottom: 0, paddingHorizontal: 0 },
+  footerHeight: 0,
+});
+
+export function useScreenLayout(): ScreenLayout {
+  return useContext(ScreenLayoutContext);
+}
+
+export interface ScreenProps {
+  title: string;
+  overline: string;
+  /** Controls at the right of the title. */
+  headerActions?: ReactNode;
+  /** Content below the title, on the gradient. */
+  headerContent?: ReactNode;
+  /** Makes the first card of the content overlap the header. */
+  isHeaderOverlapped?: boolean;
+  /** The main action, which stays above the keyboard. */
+  footer?: ReactNode;
+  /** A ScreenScrollView or a ScreenList, normally inside a QueryView. */
+  children: ReactNode;
+}
+
+/** The frame of a signed-in screen. A tab gets the avatar; any other screen the back button. */
+export function Screen({
+  title,
+  overline,
+  headerActions,
+  headerContent,
+  isHeaderOverlapped = false,
+  footer,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const contentPadding = {
+    paddingTop: isHeaderOverlapped ? 0 : radius.header + spacing.lg,
+    paddingBottom: spacing.lg + (footer ? 0 : bottomInset),
+    paddingHorizontal: spacing.lg,
+  };
+
+  return (
+    <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <ScreenHeader
+        title={title}
+        overline={overline}
+        isTab={isTab}
+        isOverlapped={isHeaderOverlapped}
+        actions={headerActions}
+      >
+        {headerContent}
+      </ScreenHeader>
+      <View style={styles.content}>
+        <ScreenLayoutContext value={{ contentPadding, footerHeight }}>
+          {children}
+        </ScreenLayoutContext>
+      </View>
+      {Boolean(footer) && (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    // The content starts behind the header's rounded corners.
+    content: { flex: 1, marginTop: -radius.header },
+    footer: {
+      gap: spacing.md,
+      paddingTop: spacing.md,
+      paddingHorizontal: spacing.lg,
+      borderTopWidth: 1,
+      borderTopColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+  }),
+);

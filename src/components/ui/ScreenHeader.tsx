@@ -1,0 +1,124 @@
+import { getInitials } from '@cavalletto/domain/people/names';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FIXED_FRAME_MAX_FONT_SCALE, radius, sizes, spacing } from '../../constants/theme';
+import { useProfile } from '../../contexts/ProfileContext';
+import { createStylesHook } from '../../contexts/ThemeContext';
+import { AppText } from './AppText';
+import { GradientBackground } from './GradientBackground';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Touchable } from './Touchable';
+
+interface ScreenHeaderProps {
+  title: string;
+  overline: string;
+  isTab: boolean;
+  isOverlapped: boolean;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+function SettingsButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { fullName } = useProfile();
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={t('settings.title')}
+      onPress={() => navigation.navigate('Settings')}
+      style={styles.avatar}
+    >
+      <AppText variant="heading" color="onAccent" allowFontScaling={false}>
+        {getInitials(fullName)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function ScreenHeader({
+  title,
+  overline,
+  isTab,
+  isOverlapped,
+  actions,
+  children,
+}: ScreenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.header,
+        isOverlapped && styles.overlapped,
+        { paddingTop: Math.max(insets.top + spacing.sm, spacing.xl) },
+      ]}
+    >
+      <GradientBackground />
+      <Row>
+        {!isTab && (
+          <IconButton
+            icon="chevron-back"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <View style={styles.titles}>
+          <AppText
+            variant="overline"
+            color="onHeaderSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={FIXED_FRAME_MAX_FONT_SCALE}
+          >
+            {overline}
+          </AppText>
+          <AppText
+            role="heading"
+            variant={isTab ? 'display' : 'title'}
+            color="onHeader"
+            numberOfLines={isTab ? 1 : 4}
+            adjustsFontSizeToFit={isTab}
+            maxFontSizeMultiplier={FIXED_FRAME_MAX_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+        </View>
+        <Row gap="sm">
+          {actions}
+          {isTab && <SettingsButton />}
+        </Row>
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    header: {
+      zIndex: 1,
+      gap: 14,
+      paddingHorizontal: spacing.xl,
+      paddingBottom: 18,
+      overflow: 'hidden',
+      borderBottomLeftRadius: radius.header,
+      borderBottomRightRadius: radius.header,
+    },
+    overlapped: { zIndex: 0, paddingBottom: radius.header + spacing.lg },
+    titles: { flex: 1 },
+    avatar: {
+      width: sizes.touchTarget,
+      height: sizes.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.pill,
+      backgroundColor: colors.accent,
+    },
+  }),
+);

@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { OfflineBanner } from './OfflineBanner';
+import { GroupedRow } from './RowGroup';
+import { useScreenLayout } from './Screen';
+import { useRefreshControl } from './useRefreshControl';
+
+export interface ListSection<Item> {
+  key: string;
+  /** Normally a SectionHeader. A section without items is omitted with its header. */
+  header?: ReactElement;
+  items: Item[];
+}
+
+interface ScreenListProps<Item> {
+  sections: ListSection<Item>[];
+  getItemKey: (item: Item) => string;
+  /** Items are recycled, so the rendered component must keep no state of its own. */
+  renderItem: (item: Item) => ReactNode;
+  /** Joins the items of each section into one card. Otherwise each item draws its own card. */
+  isGrouped?: boolean;
+  header?: ReactNode;
+  footer?: ReactElement;
+  /** Shown without items: an EmptyState, or a QueryFallback while the items load. */
+  emptyState?: ReactElement;
+  onEndReached?: () => void;
+}
+
+type ListEntry<Item> = { key: string } & (
+  | { type: 'header'; header: ReactElement }
+  | { type: 'item'; item: Item; isFirst: boolean; isLast: boolean }
+);
+
+function flattenSection<Item>(
+  { key, header, items }: ListSection<Item>,
+  getItemKey: (item: Item) => string,
+): ListEntry<Item>[] {
+  const itemEntries = items.map((item, index): ListEntry<Item> => ({
+    type: 'item',
+    key: `${key}/${getItemKey(item)}`,
+    item,
+    isFirst: index === 0,
+    isLast: index === items.length - 1,
+  }));
+  return header && items.length > 0
+    ? [{ type: 'header', key, header }, ...itemEntries]
+    : itemEntries;
+}
+
+/** A virtualised list with sections, the offline banner and pull to refresh. */
+export function ScreenList<Item>({
+  sections,
+  getItemKey,
+  renderItem,
+  isGrouped = false,
+  header,
+  footer,
+  emptyState,
+  onEndReached,
+}: ScreenListProps<Item>): ReactNode {
+  const { contentPadding } = useScreenLayout();
+  const refreshControl = useRefreshControl();
+
+  function renderEntry(entry: ListEntry<Item>): ReactElement {
+    if (entry.type === 'header') return <View style={styles.entry}>{entry.header}</View>;
+    if (!isGrouped) return <View style={styles.entry}>{renderItem(entry.item)}</View>;
+    return (
+      <GroupedRow isFirst={entry.isFirst} isLast={entry.isLast}>
+        {renderItem(entry.item)}
+      </GroupedRow>
+    );
+  }
+
+  return (
+    <FlashList
+      data={sections.flatMap((section) => flattenSection(section, getItemKey))}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.type}
+      renderItem={({ item: entry }) => renderEntry(entry)}
+      ListHeaderComponent={
+        <>
+          <OfflineBanner style={styles.entry} />
+          {Boolean(header) && <View style={styles.entry}>{header}</View>}
+        </>
+      }
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
+      onEndReached={onEndReached}
+      // Otherwise an item that arrives at the top stays hidden above the first visible one.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={contentPadding}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ entry: { gap: spacing.md, paddingBottom: spacing.md } });

@@ -1,0 +1,81 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { spacing } from '../../../constants/theme';
+import type { FormStatus } from '../../../hooks/common/useSubmitForm';
+import { ConfirmationSheet } from '../ConfirmationSheet';
+import { FooterNote } from '../FooterNote';
+import { Screen, type ScreenProps, useScreenLayout } from '../Screen';
+import { SubmitButton } from '../SubmitButton';
+
+interface FormScreenProps extends Omit<ScreenProps, 'footer'> {
+  form: FormStatus;
+  submitLabel: string;
+  /** States the consequence of saving, above the button. */
+  footerNote?: string;
+}
+
+function FormScrollView({ children }: { children: ReactNode }): ReactNode {
+  const { contentPadding, footerHeight } = useScreenLayout();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + spacing.xxl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={[styles.content, contentPadding]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+/** A screen of fields. It closes once `form` is saved, and asks before discarding edits. */
+export function FormScreen({
+  form,
+  submitLabel,
+  footerNote,
+  children,
+  ...screenProps
+}: FormScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(form.isDirty && !form.isSaved, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => {
+    if (form.isSaved) navigation.goBack();
+  }, [form.isSaved, navigation]);
+
+  function discardEdits(action: NavigationAction): void {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
+
+  return (
+    <Screen
+      {...screenProps}
+      footer={
+        <>
+          {footerNote !== undefined && <FooterNote>{footerNote}</FooterNote>}
+          <SubmitButton status={form} label={submitLabel} onPress={form.submitForm} />
+        </>
+      }
+    >
+      <FormScrollView>{children}</FormScrollView>
+      {blockedAction && (
+        <ConfirmationSheet
+          title={t('common.form.discardTitle')}
+          message={t('common.form.discardMessage')}
+          confirmLabel={t('common.form.discard')}
+          dismissLabel={t('common.form.keepEditing')}
+          onConfirm={() => discardEdits(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.md } });

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExamFactsCard } from '../../components/exams/ExamFactsCard';
+import { ExamOfferFooter } from '../../components/exams/ExamOfferFooter';
+import { RequirementList } from '../../components/exams/RequirementList';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
+import { useBookExam } from '../../hooks/exams/useBookExam';
+import { useExamOffer } from '../../hooks/exams/useExamOffers';
+import type { StackScreenProps } from '../../navigation/types';
+
+export function ExamSessionScreen({ route }: StackScreenProps<'ExamSession'>): ReactNode {
+  const { t } = useTranslation();
+  const offer = useExamOffer(route.params.sessionId);
+  const bookExamAction = useBookExam();
+  return (
+    <Screen
+      title={offer.data?.module.title ?? t('booking.title')}
+      overline={t('booking.examSession')}
+      isHeaderOverlapped
+      footer={offer.data && <ExamOfferFooter offer={offer.data} action={bookExamAction} />}
+    >
+      <QueryView query={offer} skeleton="detail">
+        {(data) => (
+          <ScreenScrollView>
+            <ExamFactsCard exam={data} />
+            <RequirementList offer={data} />
+          </ScreenScrollView>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

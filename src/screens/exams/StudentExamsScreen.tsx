@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BookingList } from '../../components/exams/BookingList';
+import { OpenSessionList } from '../../components/exams/OpenSessionList';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { useProfile } from '../../contexts/ProfileContext';
+import { useNow } from '../../hooks/common/useNow';
+import { isUpcoming, useBookedExams } from '../../hooks/exams/useBookedExams';
+import { useBookExam } from '../../hooks/exams/useBookExam';
+import { isOpenNow, useOpenExamOffers } from '../../hooks/exams/useExamOffers';
+
+type Segment = 'sessions' | 'bookings';
+
+export function StudentExamsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [segment, setSegment] = useState<Segment>('sessions');
+  const offers = useOpenExamOffers();
+  const bookedExams = useBookedExams(useProfile().id);
+  const bookExamAction = useBookExam();
+  const openCount = offers.data?.filter(isOpenNow).length;
+  const upcomingCount = bookedExams.data?.filter((exam) => isUpcoming(exam, now)).length;
+
+  return (
+    <Screen
+      title={t('booking.title')}
+      overline={openCount ? t('booking.openCount', { count: openCount }) : t('booking.overline')}
+      headerContent={
+        <SegmentedControl<Segment>
+          placement="header"
+          value={segment}
+          onChange={setSegment}
+          options={[
+            { value: 'sessions', label: t('booking.openSessions') },
+            {
+              value: 'bookings',
+              label: upcomingCount
+                ? t('booking.myBookingsWithCount', { count: upcomingCount })
+                : t('booking.myBookings'),
+            },
+          ]}
+        />
+      }
+    >
+      {segment === 'sessions' ? (
+        <QueryView key="sessions" query={offers} skeleton="cards">
+          {(data) => (
+            <OpenSessionList
+              offers={data}
+              action={bookExamAction}
+              onShowBookings={() => setSegment('bookings')}
+            />
+          )}
+        </QueryView>
+      ) : (
+        <QueryView key="bookings" query={bookedExams} skeleton="cards">
+          {(data) => (
+            <BookingList bookedExams={data} onShowSessions={() => setSegment('sessions')} />
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}

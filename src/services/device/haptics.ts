@@ -1,0 +1,9 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+export function playSuccessHaptic(): void {
+  void notificationAsync(NotificationFeedbackType.Success);
+}
+
+export function playRefusalHaptic(): void {
+  void notificationAsync(NotificationFeedbackType.Error);
+}

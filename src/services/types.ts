@@ -1,0 +1,22 @@
+import type { ComponentType } from 'react';
+import type { IdentityProvider } from './auth/identityProvider';
+import type { DateTimePickerProps, OptionPickerProps } from './device/pickers';
+import type { NetworkMonitor } from './device/networkMonitor';
+import type { KeyValueStorage } from './device/storage';
+import type { Backend } from './firebase/backend';
+
+/** What the app needs from the device. */
+export interface DeviceServices {
+  /** Holds the offline cache and the settings; never a sign-in token. */
+  storage: KeyValueStorage;
+  networkMonitor: NetworkMonitor;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  OptionPicker: ComponentType<OptionPickerProps>;
+}
+
+/** Everything outside the app's own code. An entry point builds it and passes it to `App`. */
+export interface Services extends DeviceServices {
+  academyName: string;
+  backend: Backend;
+  identityProvider: IdentityProvider;
+}
