@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import type { Profile } from '@cavalletto/domain/people/types';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { createEmulatorBackend } from '../../dev/app/emulatorBackend';
+import { fetchIdentityProof } from '../../dev/app/standInClient';
+import { DEMO_PROJECT_ID, ports } from '../../dev/ports';
+import { clearDatabase } from '../../dev/server/clearDatabase';
+import { App } from '../../src/App';
+import type { Backend } from '../../src/services/firebase/backend';
+import type { Services } from '../../src/services/types';
+import { pressButton } from './interactions';
+import { MemoryStorage } from './MemoryStorage';
+import { TestDateTimePicker } from './TestDateTimePicker';
+import { BrowserOptionPicker } from '../../dev/app/BrowserPickers';
+
+const STAND_INS_URL = `http://127.0.0.1:${ports.standIns}`;
+
+/** `stalled` is a network that reports a connection but carries no traffic. */
+type NetworkState = 'online' | 'offline' | 'stalled';
+
+/** Runs the real app against the emulators. Its storage outlives a relaunch, as a phone's does. */
+export class TestPhone {
+  readonly storage = new MemoryStorage();
+  readonly secureStorage = new MemoryStorage();
+  private readonly appName = randomUUID();
+  private backend: Backend | null = null;
+  private email = '';
+  private networkState: NetworkState = 'online';
+  private networkListener: (isOnline: boolean) => void = () => undefined;
+
+  async launchApp(serviceOverrides: Partial<Services> = {}) {
+    this.backend = createEmulatorBackend('127.0.0.1', {
+      appName: this.appName,
+      persistence: getReactNativePersistence(this.secureStorage),
+      storage: this.storage,
+    });
+    if (this.networkState !== 'online') void disableNetwork(this.backend.firestore);
+    render(<App services={{ ...this.createServices(this.backend), ...serviceOverrides }} />);
+    await act(async () => undefined);
+  }
+
+  /** Launches the app and signs in, without waiting for the result. */
+  async signIn(profile: Pick<Profile, 'email'>, serviceOverrides: Partial<Services> = {}) {
+    if (!this.backend) await this.launchApp(serviceOverrides);
+    this.email = profile.email;
+    await pressButton('Sign in with academy account');
+  }
+
+  async closeApp() {
+    if (!this.backend) return;
+    cleanup();
+    await deleteApp(this.backend.auth.app);
+    this.backend = null;
+  }
+
+  async setNetworkState(state: NetworkState) {
+    this.networkState = state;
+    globalThis.fetch = {
+      online: globalThis.nodeFetch,
+      offline: () => Promise.reject(new TypeError('Network request failed')),
+      stalled: () => new Promise(() => undefined),
+    }[state];
+    if (!this.backend) return;
+    await (state === 'online' ? enableNetwork : disableNetwork)(this.backend.firestore);
+    act(() => this.networkListener(state !== 'offline'));
+  }
+
+  /** Waits until the throttled cache write has caught up, then restarts the app on `state`. */
+  async relaunchFromCache(state: NetworkState) {
+    const queryClient = screen.UNSAFE_getByType(QueryClientProvider).props.client;
+    await waitFor(() => {
+      const storedText = this.storage.getContents();
+      const unstoredQueries = queryClient
+        .getQueryCache()
+        .findAll({ type: 'active', predicate: (query) => query.meta?.isPersisted })
+        .filter(
+          (query) =>
+            query.state.fetchStatus !== 'idle' || !storedText.includes(JSON.stringify(query.state)),
+        );
+      expect(unstoredQueries.map((query) => query.queryHash)).toEqual([]);
+    });
+    await this.closeApp();
+    await this.setNetworkState(state);
+    await this.launchApp();
+  }
+
+  private createServices(backend: Backend): Services {
+    return {
+      academyName: 'Accademia di Belle Arti',
+      backend,
+      storage: this.storage,
+      identityProvider: { requestIdentity: () => fetchIdentityProof(STAND_INS_URL, this.email) },
+      networkMonitor: {
+        subscribe: (listener) => {
+          this.networkListener = listener;
+          listener(this.networkState !== 'offline');
+          return () => undefined;
+        },
+      },
+      DateTimePicker: TestDateTimePicker,
+      OptionPicker: BrowserOptionPicker,
+    };
+  }
+}
+
+/** The phone of the current test. Each test starts with a new phone and an empty database. */
+export let phone: TestPhone;
+
+beforeEach(async () => {
+  // Listeners update the app whenever the emulator answers, which no act() call can enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  phone = new TestPhone();
+  await clearDatabase(DEMO_PROJECT_ID);
+});
+
+afterEach(async () => {
+  await phone.closeApp();
+  await phone.setNetworkState('online');
+});

@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import type { CallableName } from '@cavalletto/domain/callables';
+import { REQUEST_LIFETIME_MS } from '@cavalletto/domain/common/contract';
+import { handleCall } from '../../backend/src/callableHandlers';
+
+interface Identified {
+  id: string;
+}
+
+/** Runs a callable in this process, through the same wrapper as a deployed one. */
+export function callAs<Name extends CallableName>(caller: Identified, name: Name, input: unknown) {
+  return handleCall(name, caller.id, input);
+}
+
+export function getRequestExpiry() {
+  return Date.now() + REQUEST_LIFETIME_MS;
+}
+
+export function bookExam(student: Identified, session: Identified, overrides: object = {}) {
+  return callAs(student, 'bookExam', {
+    sessionId: session.id,
+    requestId: randomUUID(),
+    expiresAt: getRequestExpiry(),
+    ...overrides,
+  });
+}
+
+export function cancelBooking(student: Identified, booking: Identified, overrides: object = {}) {
+  return callAs(student, 'cancelBooking', {
+    bookingId: booking.id,
+    expiresAt: getRequestExpiry(),
+    ...overrides,
+  });
+}

@@ -1,0 +1,30 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+type Name = string | RegExp;
+
+/** Waits for the enabled control with `role` and `name`, and presses it. */
+export async function pressControl(role: string, name: Name) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name: Name) {
+  return pressControl('button', name);
+}
+
+export function openTab(name: string) {
+  return pressControl('tab', name);
+}
+
+export async function typeText(label: Name, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function selectOption(fieldLabel: Name, optionLabel: Name) {
+  await pressButton(fieldLabel);
+  await pressControl('radio', optionLabel);
+}
+
+export async function selectTime(fieldLabel: Name, time: number) {
+  await pressButton(fieldLabel);
+  fireEvent(await screen.findByTestId('date-time-picker'), 'confirm', time);
+}
