@@ -1,6 +1,7 @@
 import type { NetworkMonitor } from '../../src/services/device/networkMonitor';
 import type { KeyValueStorage } from '../../src/services/device/storage';
 import type { DeviceServices } from '../../src/services/types';
+import { browserFiles } from './browserFiles';
 import { BrowserDateTimePicker, BrowserOptionPicker } from './BrowserPickers';
 
 /** `sessionStorage` belongs to one tab, so two tabs can hold two accounts. */
@@ -28,6 +29,7 @@ export function createBrowserServices(): DeviceServices {
   return {
     storage: tabStorage,
     networkMonitor: browserNetworkMonitor,
+    files: browserFiles,
     DateTimePicker: BrowserDateTimePicker,
     OptionPicker: BrowserOptionPicker,
   };

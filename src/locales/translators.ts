@@ -3,12 +3,33 @@ import 'intl-pluralrules';
 import { type Locale, mapLocales } from '@cavalletto/domain/common/locale';
 import { mapValues } from 'es-toolkit';
 import { createInstance, type i18n } from 'i18next';
+import { attendance } from './attendance';
 import { auth } from './auth';
 import { booking } from './booking';
+import { calendar } from './calendar';
 import { common } from './common';
+import { examManagement } from './examManagement';
+import { imports } from './imports';
+import { modules } from './modules';
+import { notices } from './notices';
+import { people } from './people';
 import { settings } from './settings';
+import { studyPlan } from './studyPlan';
 
-const catalogs = { auth, booking, common, settings };
+const catalogs = {
+  attendance,
+  auth,
+  booking,
+  calendar,
+  common,
+  examManagement,
+  imports,
+  modules,
+  notices,
+  people,
+  settings,
+  studyPlan,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

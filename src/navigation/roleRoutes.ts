@@ -1,9 +1,28 @@
 import type { Role } from '@cavalletto/domain/people/types';
+import { attendanceRoutes } from './routes/attendance';
 import { bookingRoutes } from './routes/booking';
+import { calendarRoutes } from './routes/calendar';
+import { examManagementRoutes } from './routes/examManagement';
+import { importsRoutes } from './routes/imports';
+import { modulesRoutes } from './routes/modules';
+import { noticesRoutes } from './routes/notices';
+import { peopleRoutes } from './routes/people';
 import { settingsRoutes } from './routes/settings';
+import { studyPlanRoutes } from './routes/studyPlan';
 import type { StackRoute, TabName, TabRoute } from './types';
 
-const AREA_ROUTES = [bookingRoutes, settingsRoutes];
+const AREA_ROUTES = [
+  attendanceRoutes,
+  bookingRoutes,
+  calendarRoutes,
+  examManagementRoutes,
+  importsRoutes,
+  modulesRoutes,
+  noticesRoutes,
+  peopleRoutes,
+  settingsRoutes,
+  studyPlanRoutes,
+];
 
 const TAB_ORDER: Record<Role, TabName[]> = {
   student: ['Calendar', 'StudyPlan', 'Exams', 'Attendance', 'Notices'],

@@ -5,16 +5,34 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { AttendanceParams } from './routes/attendance';
 import type { BookingParams } from './routes/booking';
+import type { CalendarParams } from './routes/calendar';
+import type { ExamManagementParams } from './routes/examManagement';
+import type { ImportsParams } from './routes/imports';
+import type { ModulesParams } from './routes/modules';
+import type { NoticesParams } from './routes/notices';
+import type { PeopleParams } from './routes/people';
 import type { SettingsParams } from './routes/settings';
+import type { StudyPlanParams } from './routes/studyPlan';
 
 export type TabName =
   'Calendar' | 'StudyPlan' | 'Exams' | 'Attendance' | 'Notices' | 'Modules' | 'People';
 
 export type TabParams = Record<TabName, undefined>;
 
-export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & BookingParams &
-  SettingsParams;
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+} & AttendanceParams &
+  BookingParams &
+  CalendarParams &
+  ExamManagementParams &
+  ImportsParams &
+  ModulesParams &
+  NoticesParams &
+  PeopleParams &
+  SettingsParams &
+  StudyPlanParams;
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
   StackParams,

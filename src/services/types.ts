@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { IdentityProvider } from './auth/identityProvider';
 import type { DateTimePickerProps, OptionPickerProps } from './device/pickers';
+import type { DeviceFiles } from './device/files';
 import type { NetworkMonitor } from './device/networkMonitor';
 import type { KeyValueStorage } from './device/storage';
 import type { Backend } from './firebase/backend';
@@ -10,6 +11,7 @@ export interface DeviceServices {
   /** Holds the offline cache and the settings; never a sign-in token. */
   storage: KeyValueStorage;
   networkMonitor: NetworkMonitor;
+  files: DeviceFiles;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   OptionPicker: ComponentType<OptionPickerProps>;
 }

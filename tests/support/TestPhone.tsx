@@ -26,6 +26,11 @@ type NetworkState = 'online' | 'offline' | 'stalled';
 export class TestPhone {
   readonly storage = new MemoryStorage();
   readonly secureStorage = new MemoryStorage();
+  readonly files = {
+    pickSpreadsheet: jest.fn(),
+    shareCsv: jest.fn().mockResolvedValue(undefined),
+    sharePdf: jest.fn().mockResolvedValue(undefined),
+  };
   private readonly appName = randomUUID();
   private backend: Backend | null = null;
   private email = '';
@@ -101,6 +106,7 @@ export class TestPhone {
           return () => undefined;
         },
       },
+      files: this.files,
       DateTimePicker: TestDateTimePicker,
       OptionPicker: BrowserOptionPicker,
     };

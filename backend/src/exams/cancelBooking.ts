@@ -3,6 +3,7 @@ import { formatDate } from '@cavalletto/domain/common/formatDate';
 import { commonMessages } from '@cavalletto/domain/common/messages';
 import { isPastDeadline } from '@cavalletto/domain/exams/bookingChecks';
 import { bookingMessages } from '@cavalletto/domain/exams/bookingMessages';
+import type { Booking } from '@cavalletto/domain/exams/types';
 import { getDatabase } from '../common/database';
 import { assertNotExpired } from '../common/expiry';
 import { requireRecord } from '../common/records';
@@ -10,18 +11,19 @@ import { RefusalError } from '../common/RefusalError';
 import type { CallContext } from '../common/runCallable';
 import { readExamDetails, writeCancellationNotice } from './bookingNotices';
 import { lockBooking, releaseSeat } from './seats';
+import { settleWaitlist } from './settleWaitlist';
 
-export function cancelBooking(
+function commitCancellation(
   { caller, now }: CallContext,
   { bookingId, expiresAt }: CallableInput<'cancelBooking'>,
-): Promise<CallableOutput<'cancelBooking'>> {
+): Promise<Booking> {
   return getDatabase().runTransaction(async (transaction) => {
     const lockedBooking = await lockBooking(transaction, bookingId);
     const { booking } = lockedBooking;
     if (booking.studentId !== caller.id) {
       throw new RefusalError('not_found', (locale) => commonMessages[locale].notFound);
     }
-    if (booking.status === 'cancelled') return { bookingId };
+    if (booking.status === 'cancelled') return booking;
     if (booking.status !== 'booked') {
       throw new RefusalError(
         'outcome_recorded',
@@ -42,6 +44,15 @@ export function cancelBooking(
     assertNotExpired(expiresAt, now);
     releaseSeat(transaction, lockedBooking);
     writeCancellationNotice(transaction, booking, exam, now);
-    return { bookingId };
+    return booking;
   });
+}
+
+export async function cancelBooking(
+  context: CallContext,
+  input: CallableInput<'cancelBooking'>,
+): Promise<CallableOutput<'cancelBooking'>> {
+  const booking = await commitCancellation(context, input);
+  await settleWaitlist(booking.sessionId);
+  return { bookingId: booking.id };
 }

@@ -1,11 +1,17 @@
 import { summarizeAttendance } from '@cavalletto/domain/attendance/summary';
 import type { BookingCheckInput } from '@cavalletto/domain/exams/bookingChecks';
-import type { ExamSession } from '@cavalletto/domain/exams/types';
+import type { ExamSession, WaitlistEntry } from '@cavalletto/domain/exams/types';
 import { getEnrolmentId } from '@cavalletto/domain/study-plan/enrolment';
 import type { Enrolment } from '@cavalletto/domain/study-plan/types';
 import type { Transaction } from 'firebase-admin/firestore';
 import { readAttendanceHistory } from '../attendance/readAttendanceHistory';
 import { findRecords, requireRecord, requireRecords } from '../common/records';
+import { findWaitlistEntry } from './waitlistEntries';
+
+export interface LockedCheckInput extends BookingCheckInput {
+  /** The entry of `enrolment.activeWaitlistEntryId`, which the enrolment's lock also protects. */
+  waitlistEntry: WaitlistEntry | null;
+}
 
 async function readBookedSession(enrolment: Enrolment | null): Promise<ExamSession | null> {
   if (!enrolment?.activeBookingId) return null;
@@ -23,7 +29,7 @@ export async function readBookingCheckInput(
   studentId: string,
   sessionId: string,
   now: number,
-): Promise<BookingCheckInput> {
+): Promise<LockedCheckInput> {
   const session = await requireRecord('examSessions', sessionId, transaction);
   const module = await requireRecord('modules', session.moduleId, transaction);
   const enrolmentIds = [module.id, ...module.prerequisiteIds].map((moduleId) =>
@@ -34,10 +40,11 @@ export async function readBookingCheckInput(
     enrolmentIds,
     transaction,
   );
-  const [history, prerequisiteModules, bookedSession] = await Promise.all([
+  const [history, prerequisiteModules, bookedSession, waitlistEntry] = await Promise.all([
     enrolment ? readAttendanceHistory(enrolment) : { lessons: [], records: [] },
     requireRecords('modules', module.prerequisiteIds),
     readBookedSession(enrolment),
+    findWaitlistEntry(enrolment),
   ]);
   // Read last: the fresher `takenSeatNumbers` is, the less often two students pick one seat.
   const availability = await requireRecord('seatAvailability', sessionId);
@@ -49,6 +56,7 @@ export async function readBookingCheckInput(
     enrolment,
     availability,
     bookedSession,
+    waitlistEntry,
     attendance: summarizeAttendance(history, enrolment, now),
     prerequisites: prerequisiteModules.map((prerequisite, index) => ({
       module: prerequisite,

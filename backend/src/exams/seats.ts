@@ -1,4 +1,3 @@
-import type { BookingCheckInput } from '@cavalletto/domain/exams/bookingChecks';
 import type { Booking } from '@cavalletto/domain/exams/types';
 import { getEnrolmentId } from '@cavalletto/domain/study-plan/enrolment';
 import type { Enrolment } from '@cavalletto/domain/study-plan/types';
@@ -6,6 +5,8 @@ import { difference, range, sample } from 'es-toolkit';
 import { FieldValue, GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import { getDatabase, getReference, getSeatAssignments } from '../common/database';
 import { findRecord, requireRecord } from '../common/records';
+import type { LockedCheckInput } from './readBookingCheckInput';
+import { removeWaitlistEntry } from './waitlistEntries';
 
 /** A booking and its enrolment, both read under the lock of the current transaction. */
 export interface LockedBooking {
@@ -33,10 +34,10 @@ export async function runSeatTransaction<Output>(
   }
 }
 
-/** Books a random free seat. The caller has run the six checks on `input`. */
+/** Books a random free seat and ends any wait for the module. `input` has passed the six checks. */
 export function takeSeat(
   transaction: Transaction,
-  { session, availability, now }: BookingCheckInput,
+  { session, availability, enrolment, waitlistEntry, now }: LockedCheckInput,
   { id, studentId }: Pick<Booking, 'id' | 'studentId'>,
 ): Booking {
   const seatNumber = sample(difference(range(1, session.seats + 1), availability.takenSeatNumbers));
@@ -60,6 +61,7 @@ export function takeSeat(
   transaction.update(getReference('seatAvailability', session.id), {
     takenSeatNumbers: FieldValue.arrayUnion(seatNumber),
   });
+  if (waitlistEntry) removeWaitlistEntry(transaction, waitlistEntry, enrolment);
   return booking;
 }
 

@@ -16,6 +16,8 @@ const en = {
     `You already have a booking for ${moduleTitle} on ${date}.`,
   requestConflict: 'This request was already used. Start the booking again.',
   cancellationClosed: (date: string) => `Cancellations closed on ${date}. Contact the office.`,
+  nothingToMove: 'You have no booking on another date to move.',
+  moveClosed: (date: string) => `Your booking could be changed until ${date}. You keep it.`,
   outcomeRecorded: 'This booking already has an outcome.',
 };
 
@@ -35,6 +37,8 @@ const it: typeof en = {
   duplicateOn: (moduleTitle, date) => `Hai già una prenotazione per ${moduleTitle}: ${date}.`,
   requestConflict: 'Questa richiesta è già stata usata. Ripeti la prenotazione.',
   cancellationClosed: (date) => `Si poteva annullare fino a ${date}. Contatta la segreteria.`,
+  nothingToMove: 'Non hai una prenotazione in un’altra data da spostare.',
+  moveClosed: (date) => `La tua prenotazione si poteva spostare fino a ${date}. Resta valida.`,
   outcomeRecorded: 'Questa prenotazione ha già un esito.',
 };
 

@@ -1,10 +1,13 @@
 import type { CollectionName, Collections } from '@cavalletto/domain/collections';
 import { decodeTimes } from '@cavalletto/domain/common/decodeTimes';
+import { MAX_QUERY_DISJUNCTION_COUNT } from '@cavalletto/domain/common/limits';
 import type { TimeRange } from '@cavalletto/domain/common/time';
+import { chunk, uniq } from 'es-toolkit';
 import { FirebaseError } from 'firebase/app';
 import {
   collection,
   doc,
+  documentId,
   type DocumentSnapshot,
   type Firestore,
   onSnapshot,
@@ -69,7 +72,8 @@ export function createRecordQuery<Name extends CollectionName>(
   persistence: Persistence,
 ): LiveQuery<Collections[Name] | null> {
   return {
-    key: [name, 'record', id],
+    // `persistence` is in the key, so that one screen's 'never' cannot override another's.
+    key: [name, 'record', id, persistence],
     persistence,
     subscribe: (firestore, onValue, onError) =>
       onSnapshot(
@@ -82,6 +86,21 @@ export function createRecordQuery<Name extends CollectionName>(
         onError,
       ),
   };
+}
+
+/** Reads many documents with few listeners: one query for each 30 of `ids`. */
+export function createIdListQueries<Name extends CollectionName>(
+  name: Name,
+  ids: string[],
+  persistence: Persistence,
+): LiveQuery<Collections[Name][]>[] {
+  return chunk(uniq(ids).sort(), MAX_QUERY_DISJUNCTION_COUNT).map((idChunk) =>
+    createListQuery(name, {
+      key: ['ids', idChunk],
+      persistence,
+      constraints: [where(documentId(), 'in', idChunk)],
+    }),
+  );
 }
 
 export function createStartsAtFilters(range: TimeRange): QueryConstraint[] {

@@ -1,0 +1,3 @@
+import type { CallableContract } from '../common/contract';
+
+export const examManagementCallables = {} satisfies Record<string, CallableContract>;

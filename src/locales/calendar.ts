@@ -1,0 +1,5 @@
+const en = {};
+
+const it: typeof en = {};
+
+export const calendar = { en, it };

@@ -1,0 +1,5 @@
+const en = {};
+
+const it: typeof en = {};
+
+export const studyPlan = { en, it };
