@@ -1,6 +1,10 @@
+export const CATALOGUE_COLLECTIONS = ['modules', 'rooms', 'programmes'] as const;
+
 export const ROOM_KINDS = ['classroom', 'workshop'] as const;
 
 export const MODULE_COLOR_COUNT = 8;
+
+export type CatalogueCollection = (typeof CATALOGUE_COLLECTIONS)[number];
 
 export type RoomKind = (typeof ROOM_KINDS)[number];
 
