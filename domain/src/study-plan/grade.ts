@@ -15,3 +15,11 @@ export function formatGrade(grade: number | null, locale: Locale): string {
   if (grade === null) return UNGRADED_PASS_LABEL[locale];
   return grade === HONOURS_GRADE ? '30 e lode' : `${grade}/${MAX_GRADE}`;
 }
+
+/** Formats `averageGrade` with one decimal: "28.1" in English and "28,1" in Italian. */
+export function formatAverageGrade(averageGrade: number, locale: Locale): string {
+  return averageGrade.toLocaleString(locale, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  });
+}

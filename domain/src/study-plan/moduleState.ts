@@ -2,7 +2,9 @@ import { findMissingPrerequisites } from './enrolment';
 import type { PlanEntry } from './plan';
 
 /** `not_enrolled` is a module without an enrolment whose prerequisites are all passed. */
-export type ModuleState = 'passed' | 'in_progress' | 'locked' | 'not_enrolled';
+export const MODULE_STATES = ['passed', 'in_progress', 'locked', 'not_enrolled'] as const;
+
+export type ModuleState = (typeof MODULE_STATES)[number];
 
 export function getModuleState({ enrolment, prerequisites }: PlanEntry): ModuleState {
   if (enrolment?.state === 'passed') return 'passed';
