@@ -1,31 +1,10 @@
-import { range, uniq } from 'es-toolkit';
-import { normalizeText } from '../common/search';
+import { buildSearchFields } from './search';
 import type { Profile, PublicProfile } from './types';
-
-export const MAX_SEARCH_TOKEN_LENGTH = 20;
 
 export type ProfileFields = Pick<
   Profile,
   'id' | 'email' | 'fullName' | 'role' | 'year' | 'studentNumber' | 'programmeId'
 >;
-
-function listPrefixes(word: string): string[] {
-  const prefixCount = Math.min(word.length, MAX_SEARCH_TOKEN_LENGTH);
-  return range(prefixCount).map((index) => word.slice(0, index + 1));
-}
-
-export function buildSearchFields(
-  fields: Pick<Profile, 'email' | 'fullName' | 'studentNumber'>,
-): Pick<Profile, 'sortName' | 'searchTokens'> {
-  const sortName = normalizeText(fields.fullName);
-  const words = [
-    ...sortName.split(/\s+/),
-    ...sortName.split(/[\s'-]+/),
-    fields.email,
-    normalizeText(fields.studentNumber ?? ''),
-  ];
-  return { sortName, searchTokens: uniq(words.flatMap(listPrefixes)) };
-}
 
 /** Returns the profile of an account that has never signed in. */
 export function buildProfile(fields: ProfileFields, now: number): Profile {
@@ -42,6 +21,25 @@ export function buildProfile(fields: ProfileFields, now: number): Profile {
     createdAt: now,
     updatedAt: now,
   };
+}
+
+/**
+ * Returns `stored` with `fields` applied. A new email can belong to another person, so it clears
+ * the bound identity and its device. A new role starts without modules.
+ */
+export function applyProfileFields(stored: Profile, fields: ProfileFields, now: number): Profile {
+  return {
+    ...stored,
+    ...fields,
+    ...buildSearchFields(fields),
+    ...(fields.email !== stored.email && { identitySubject: null, pushToken: null }),
+    ...(fields.role !== stored.role && { moduleIds: [] }),
+    updatedAt: now,
+  };
+}
+
+export function isActiveStudent({ role, isActive }: Pick<Profile, 'role' | 'isActive'>): boolean {
+  return role === 'student' && isActive;
 }
 
 export function toPublicProfile({ id, fullName, role, studentNumber }: Profile): PublicProfile {
