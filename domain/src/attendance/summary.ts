@@ -1,4 +1,5 @@
 import type { Lesson } from '../calendar/types';
+import type { TimeRange } from '../common/time';
 import type { Enrolment } from '../study-plan/types';
 import type { Attendance } from './types';
 
@@ -36,13 +37,27 @@ export function meetsThreshold(percentage: number | null, minAttendancePct: numb
   return percentage === null || percentage >= minAttendancePct;
 }
 
+/** Returns the attendance period, cut short by a pass. It is empty for a pass before its start. */
+function getCountedPeriod(enrolment: Enrolment): TimeRange {
+  return {
+    startsAt: enrolment.attendanceStartsAt,
+    endsAt: Math.min(enrolment.attendanceEndsAt, enrolment.passedAt ?? Infinity),
+  };
+}
+
+/** Returns true when a lesson at some time in `range` would count for `enrolment`. */
+export function overlapsEnrolment(range: TimeRange, enrolment: Enrolment): boolean {
+  const { startsAt, endsAt } = getCountedPeriod(enrolment);
+  return Math.max(startsAt, range.startsAt) < Math.min(endsAt, range.endsAt);
+}
+
 /** Returns true when `lesson` starts inside the attendance period and before any pass. */
 export function isLessonInEnrolment(
   lesson: Pick<Lesson, 'startsAt'>,
   enrolment: Enrolment,
 ): boolean {
-  const endsAt = Math.min(enrolment.attendanceEndsAt, enrolment.passedAt ?? Infinity);
-  return lesson.startsAt >= enrolment.attendanceStartsAt && lesson.startsAt < endsAt;
+  const { startsAt, endsAt } = getCountedPeriod(enrolment);
+  return lesson.startsAt >= startsAt && lesson.startsAt < endsAt;
 }
 
 /** A lesson is held when it is not cancelled and has either ended or the student's record. */
