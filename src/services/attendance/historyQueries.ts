@@ -28,12 +28,11 @@ export function queryEnrolmentLessons(enrolment: Enrolment): LiveQuery<Lesson[]>
 }
 
 export function queryEnrolmentAttendance({
-  id,
   studentId,
   moduleId,
-}: Enrolment): LiveQuery<Attendance[]> {
+}: Pick<Enrolment, 'studentId' | 'moduleId'>): LiveQuery<Attendance[]> {
   return createListQuery('attendance', {
-    key: ['enrolment', id],
+    key: ['enrolment', studentId, moduleId],
     persistence: { ownerId: studentId },
     constraints: [where('studentId', '==', studentId), where('moduleId', '==', moduleId)],
   });

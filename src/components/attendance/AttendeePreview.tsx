@@ -1,0 +1,69 @@
+import { type AccessInput, findAccessRefusal } from '@cavalletto/domain/attendance/access';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAttendees } from '../../hooks/attendance/useAttendees';
+import { useDescribeRecord } from '../../hooks/attendance/useDescribeRecord';
+import { Avatar } from '../ui/Avatar';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { QueryFallback } from '../ui/QueryFallback';
+import { RowGroup } from '../ui/RowGroup';
+import { PresenceBadge } from './PresenceBadge';
+import { PresentCount } from './PresentCount';
+
+/** These rows are not virtualised; Open attendance lists a larger class in full. */
+const MAX_ROW_COUNT = 30;
+
+/** The read-only attendee list of Lesson detail. */
+export function AttendeePreview({ access }: { access: AccessInput }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const describeRecord = useDescribeRecord();
+  const { lesson, now } = access;
+  const { data: attendees, error } = useAttendees(lesson);
+  const openFullList = (): void => navigation.navigate('OpenAttendance', { lessonId: lesson.id });
+
+  if (!attendees) return <QueryFallback error={error} skeleton="rows" />;
+  if (attendees.length === 0) {
+    return (
+      <Banner tone="neutral" icon="people-outline" message={t('attendance.lesson.emptyMessage')} />
+    );
+  }
+  return (
+    <>
+      <PresentCount attendees={attendees}>
+        {!findAccessRefusal(access) && (
+          <Button
+            isCompact
+            variant="text"
+            label={t('attendance.actions.correct')}
+            accessibilityLabel={t('attendance.actions.correctLabel')}
+            onPress={openFullList}
+          />
+        )}
+      </PresentCount>
+      <RowGroup>
+        {attendees.slice(0, MAX_ROW_COUNT).map(({ student, record }) => (
+          <ListRow
+            key={student.id}
+            accessible
+            leading={<Avatar fullName={student.fullName} />}
+            title={student.fullName}
+            subtitle={describeRecord(record)}
+            trailing={
+              (record !== null || lesson.endsAt <= now) && <PresenceBadge record={record} />
+            }
+          />
+        ))}
+        {attendees.length > MAX_ROW_COUNT && (
+          <ListRow
+            title={t('attendance.lesson.showAll', { total: attendees.length })}
+            onPress={openFullList}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
