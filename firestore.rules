@@ -12,8 +12,14 @@ service cloud.firestore {
       return getRecord('profiles', request.auth.uid);
     }
 
+    // signIn puts the email in the token, so a change of email ends the previous holder's access.
+    function isTokenOutdated() {
+      return 'academyEmail' in request.auth.token
+        && request.auth.token.academyEmail != getCaller().email;
+    }
+
     function isActive() {
-      return request.auth != null && getCaller().isActive == true;
+      return request.auth != null && getCaller().isActive == true && !isTokenOutdated();
     }
 
     function hasRole(role) {

@@ -33,3 +33,11 @@ describe.each(Object.entries(callableContracts))('%s', (name, { roles }) => {
     expect(await callAs(caller, name, input)).toMatchObject({ ok: false, code: 'invalid_input' });
   });
 });
+
+it('refuses a token that was issued before the email of its profile changed', async () => {
+  const { id } = await createProfile({ email: 'new@accademia.example' });
+
+  expect(await handleCall('bookExam', id, {}, 'old@accademia.example')).toMatchObject({
+    code: 'not_enabled',
+  });
+});

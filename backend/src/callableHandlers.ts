@@ -26,6 +26,7 @@ export function handleCall<Name extends CallableName>(
   name: Name,
   uid: string | undefined,
   data: unknown,
+  academyEmail?: unknown,
 ): Promise<CallableResult<Name>> {
-  return runCallable(name, callableHandlers[name], uid, data);
+  return runCallable(name, callableHandlers[name], uid, data, academyEmail);
 }

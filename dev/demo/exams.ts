@@ -100,7 +100,12 @@ export function createExams(enrolments: Enrolment[], now: number): DemoExam[] {
       .slice(0, bookedCount)
       .map(({ studentId }, index) => createBooking(session, studentId, index + 1, now));
     const takenSeatNumbers = bookings.map(({ seatNumber }) => seatNumber);
-    return { session, bookings, availability: { id, takenSeatNumbers, waitlistEntryIds: [] } };
+    const activeBookingCount = bookings.filter(({ status }) => status === 'booked').length;
+    return {
+      session,
+      bookings,
+      availability: { id, startsAt, takenSeatNumbers, activeBookingCount, waitlistEntryIds: [] },
+    };
   });
 }
 

@@ -43,14 +43,12 @@ export function createTeachers(now: number): Profile[] {
 
 export function createStudents(now: number): Profile[] {
   return STUDENT_NAMES_BY_YEAR.flatMap((names, yearIndex) =>
-    names
-      .split(', ')
-      .map((fullName, index) =>
-        createProfile(fullName, 'student', now, {
-          year: yearIndex + 1,
-          studentNumber: `0${25 - yearIndex}${158 + index * 7}`,
-          programmeId: PROGRAMME_ID,
-        }),
-      ),
+    names.split(', ').map((fullName, index) =>
+      createProfile(fullName, 'student', now, {
+        year: yearIndex + 1,
+        studentNumber: `0${25 - yearIndex}${158 + index * 7}`,
+        programmeId: PROGRAMME_ID,
+      }),
+    ),
   );
 }

@@ -90,6 +90,36 @@ const en = {
     closed: 'Cancellations closed on {{date}}. Contact the office.',
     offline: 'Go online to cancel.',
   },
+  waitingCount: '{{count}} waiting',
+  waitlistPosition: 'You’re no. {{position}} in line',
+  joinWaitlist: { action: 'Join waiting list', done: 'You’re on the waiting list' },
+  leaveWaitlist: {
+    action: 'Leave list',
+    title: 'Leave the waiting list?',
+    message: 'You lose your place in line for {{date}}. If you join again, you start at the back.',
+    confirm: 'Leave waiting list',
+    done: 'You left the waiting list',
+  },
+  moveBooking: {
+    action: 'Move my booking here',
+    title: 'Move your booking?',
+    message:
+      'You take a seat on {{date}} and give up the one on {{bookedDate}}. If the new seat is gone, you keep the old one.',
+    confirm: 'Move booking',
+  },
+  advice: {
+    reachableTitle: 'You can still make it.',
+    reachable_one:
+      'Attend the next lesson and you reach {{required}}% on {{date}}, before booking closes.',
+    reachable_other:
+      'Attend the next {{count}} lessons and you reach {{required}}% on {{date}}, before booking closes.',
+    unreachableTitle: 'Not in time for this date.',
+    unreachable:
+      'The lessons before booking closes are not enough to reach {{required}}%. Aim for a later session.',
+    seeSessions: 'See its exam sessions',
+    move: 'You keep your current seat unless the move succeeds.',
+    waitlist: 'Seats freed before {{date}} are booked for the waiting list, in order.',
+  },
   empty: {
     sessionsTitle: 'No open sessions',
     sessionsMessage:
@@ -192,6 +222,36 @@ const it: typeof en = {
     until: 'Annullabile fino a {{date}}',
     closed: 'Si poteva annullare fino a {{date}}. Contatta la segreteria.',
     offline: 'Torna online per annullare.',
+  },
+  waitingCount: '{{count}} in attesa',
+  waitlistPosition: 'Sei n. {{position}} in lista',
+  joinWaitlist: { action: 'Mettiti in lista', done: 'Sei in lista d’attesa' },
+  leaveWaitlist: {
+    action: 'Lascia la lista',
+    title: 'Lasciare la lista d’attesa?',
+    message: 'Perdi la tua posizione per {{date}}. Se rientri, riparti dal fondo.',
+    confirm: 'Lascia la lista d’attesa',
+    done: 'Hai lasciato la lista d’attesa',
+  },
+  moveBooking: {
+    action: 'Sposta qui la prenotazione',
+    title: 'Spostare la prenotazione?',
+    message:
+      'Prendi un posto per {{date}} e lasci quello di {{bookedDate}}. Se il nuovo posto non c’è più, tieni quello che hai.',
+    confirm: 'Sposta prenotazione',
+  },
+  advice: {
+    reachableTitle: 'Puoi ancora farcela.',
+    reachable_one:
+      'Frequenta la prossima lezione ({{date}}) e raggiungi la soglia ({{required}}%) in tempo per prenotare.',
+    reachable_other:
+      'Frequenta le prossime {{count}} lezioni (ultima: {{date}}) e raggiungi la soglia ({{required}}%) in tempo per prenotare.',
+    unreachableTitle: 'Non in tempo per questa data.',
+    unreachable:
+      'Le lezioni prima della scadenza non bastano a raggiungere la soglia ({{required}}%). Punta a un appello successivo.',
+    seeSessions: 'Vedi i suoi appelli',
+    move: 'Se lo spostamento non riesce, tieni il posto che hai.',
+    waitlist: 'I posti che si liberano entro {{date}} vanno a chi è in lista d’attesa, in ordine.',
   },
   empty: {
     sessionsTitle: 'Nessun appello aperto',

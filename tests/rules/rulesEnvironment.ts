@@ -6,6 +6,7 @@ import { afterAll, beforeAll } from 'vitest';
 
 const student = {
   role: 'student',
+  email: 'current@accademia.example',
   isActive: true,
   year: 2,
   moduleIds: ['painting'],
@@ -75,8 +76,16 @@ beforeAll(async () => {
       await setDoc(doc(firestore, path), fields);
   });
   for (const uid of [...Object.keys(PROFILES), 'withoutProfile']) {
-    clientsByName.set(uid, environment.authenticatedContext(uid).firestore());
+    clientsByName.set(
+      uid,
+      environment.authenticatedContext(uid, { academyEmail: student.email }).firestore(),
+    );
   }
+  const outdatedClaims = { academyEmail: 'previous@accademia.example' };
+  clientsByName.set(
+    'previousOwner',
+    environment.authenticatedContext('owner', outdatedClaims).firestore(),
+  );
   clientsByName.set('signedOut', environment.unauthenticatedContext().firestore());
 });
 

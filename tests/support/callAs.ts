@@ -16,13 +16,12 @@ export function getRequestExpiry() {
   return Date.now() + REQUEST_LIFETIME_MS;
 }
 
+function buildSeatRequest(session: Identified) {
+  return { sessionId: session.id, requestId: randomUUID(), expiresAt: getRequestExpiry() };
+}
+
 export function bookExam(student: Identified, session: Identified, overrides: object = {}) {
-  return callAs(student, 'bookExam', {
-    sessionId: session.id,
-    requestId: randomUUID(),
-    expiresAt: getRequestExpiry(),
-    ...overrides,
-  });
+  return callAs(student, 'bookExam', { ...buildSeatRequest(session), ...overrides });
 }
 
 export function cancelBooking(student: Identified, booking: Identified, overrides: object = {}) {
@@ -31,4 +30,16 @@ export function cancelBooking(student: Identified, booking: Identified, override
     expiresAt: getRequestExpiry(),
     ...overrides,
   });
+}
+
+export function moveBooking(student: Identified, session: Identified, overrides: object = {}) {
+  return callAs(student, 'moveBooking', { ...buildSeatRequest(session), ...overrides });
+}
+
+export function joinWaitlist(student: Identified, session: Identified) {
+  return callAs(student, 'joinWaitlist', { sessionId: session.id });
+}
+
+export function leaveWaitlist(student: Identified, session: Identified) {
+  return callAs(student, 'leaveWaitlist', { sessionId: session.id });
 }

@@ -118,7 +118,15 @@ export async function createExamSession(module: Module, fields: Partial<ExamSess
   const session = buildTestExamSession({ moduleId: module.id, ...fields, roomId });
   await writeRecords({
     examSessions: [session],
-    seatAvailability: [{ id: session.id, takenSeatNumbers: [], waitlistEntryIds: [] }],
+    seatAvailability: [
+      {
+        id: session.id,
+        startsAt: session.startsAt,
+        takenSeatNumbers: [],
+        activeBookingCount: 0,
+        waitlistEntryIds: [],
+      },
+    ],
   });
   return session;
 }
@@ -145,6 +153,7 @@ export async function createBooking(student: Profile, session: ExamSession) {
   await writeRecords({ bookings: [booking] });
   await updateRecord('seatAvailability', session.id, {
     takenSeatNumbers: FieldValue.arrayUnion(seatNumber),
+    activeBookingCount: FieldValue.increment(1),
   });
   await updateRecord('enrolments', getEnrolmentId(student.id, session.moduleId), {
     activeBookingId: booking.id,

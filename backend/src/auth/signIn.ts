@@ -42,7 +42,12 @@ export function signIn(
   const locale = signInSchema.safeParse(data).data?.locale ?? 'en';
   return captureResult(locale, async () => {
     const { idToken, nonce } = parseInput(signInSchema, data, locale);
-    const profileId = await bindProfile(await verifyIdentity(idToken, nonce), locale);
-    return { profileId, customToken: await getAuth(getAdminApp()).createCustomToken(profileId) };
+    const identity = await verifyIdentity(idToken, nonce);
+    const profileId = await bindProfile(identity, locale);
+    const claims = { academyEmail: identity.email };
+    return {
+      profileId,
+      customToken: await getAuth(getAdminApp()).createCustomToken(profileId, claims),
+    };
   });
 }

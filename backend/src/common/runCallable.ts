@@ -50,12 +50,16 @@ export async function captureResult<Output>(
   }
 }
 
-/** Authenticates `uid`, checks its role, parses `data` and runs `handler`. */
+/**
+ * Authenticates `uid`, checks its role, parses `data` and runs `handler`. `academyEmail` is the
+ * token claim from `signIn`: a change of email ends the previous holder's access.
+ */
 export async function runCallable<Name extends CallableName>(
   name: Name,
   handler: CallableHandler<Name>,
   uid: string | undefined,
   data: unknown,
+  academyEmail?: unknown,
 ): Promise<CallableResult<Name>> {
   const now = Date.now();
   const contract: CallableContract = callableContracts[name];
@@ -66,7 +70,8 @@ export async function runCallable<Name extends CallableName>(
     if (!uid) {
       throw new RefusalError('unauthenticated', (locale) => commonMessages[locale].unauthenticated);
     }
-    if (!caller?.isActive) {
+    const isTokenOutdated = academyEmail !== undefined && academyEmail !== caller?.email;
+    if (!caller?.isActive || isTokenOutdated) {
       throw new RefusalError('not_enabled', (locale) => commonMessages[locale].accountNotEnabled);
     }
     if (!contract.roles.includes(caller.role)) {

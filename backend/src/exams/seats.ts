@@ -60,6 +60,7 @@ export function takeSeat(
   });
   transaction.update(getReference('seatAvailability', session.id), {
     takenSeatNumbers: FieldValue.arrayUnion(seatNumber),
+    activeBookingCount: FieldValue.increment(1),
   });
   if (waitlistEntry) removeWaitlistEntry(transaction, waitlistEntry, enrolment);
   return booking;
@@ -82,6 +83,7 @@ export function releaseSeat(transaction: Transaction, { booking, enrolment }: Lo
   transaction.delete(getSeatAssignments(booking.sessionId).doc(String(booking.seatNumber)));
   transaction.update(getReference('seatAvailability', booking.sessionId), {
     takenSeatNumbers: FieldValue.arrayRemove(booking.seatNumber),
+    activeBookingCount: FieldValue.increment(-1),
   });
   if (enrolment?.activeBookingId === booking.id) {
     transaction.update(getReference('enrolments', enrolment.id), { activeBookingId: null });

@@ -36,7 +36,11 @@ export interface SeatAssignment {
 /** Live occupancy of an exam session. It is created with the exam session and shares its id. */
 export interface SeatAvailability {
   id: string;
+  /** Copy of `ExamSession.startsAt`, so that one query finds the exams that await outcomes. */
+  startsAt: number;
   takenSeatNumbers: number[];
+  /** Bookings with status `booked`. A booking with an outcome keeps its seat but is not counted. */
+  activeBookingCount: number;
   /** Waiting students' entries, first in line first. */
   waitlistEntryIds: string[];
 }

@@ -17,6 +17,26 @@ export function EligibilityBadge({ offer }: { offer: ExamOffer }): ReactNode {
   if (!refusalCode)
     return <Badge tone="success" icon="checkmark" label={t('booking.eligibility.eligible')} />;
 
+  if (offer.waitlistPosition !== null) {
+    return (
+      <Badge
+        tone="primary"
+        icon="people"
+        label={t('booking.waitlistPosition', { position: offer.waitlistPosition })}
+      />
+    );
+  }
+  const waitingCount = offer.availability.waitlistEntryIds.length;
+  if (refusalCode === 'no_seats' && waitingCount > 0) {
+    return (
+      <Badge
+        tone="neutral"
+        icon="people"
+        label={t('booking.waitingCount', { count: waitingCount })}
+      />
+    );
+  }
+
   const label = t(`booking.eligibility.${refusalCode}`, {
     modules: findMissingPrerequisites(offer.prerequisites)
       .map(({ title }) => title)

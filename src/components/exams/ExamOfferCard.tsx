@@ -1,13 +1,13 @@
-import { findBookingRefusal } from '@cavalletto/domain/exams/bookingChecks';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useFormatDate } from '../../hooks/common/useFormatDate';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { isRetryable } from '../../hooks/common/useSubmission';
-import type { BookExamAction } from '../../hooks/exams/useBookExam';
 import type { ExamOffer } from '../../hooks/exams/useExamOffers';
+import type { OfferActions } from '../../hooks/exams/useOfferActions';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -17,52 +17,21 @@ import { EligibilityBadge } from './EligibilityBadge';
 import { ExamHeading } from './ExamHeading';
 import { SeatMeter } from './SeatMeter';
 
-interface ExamOfferCardProps {
+export function ExamOfferCard({
+  offer,
+  actions,
+}: {
   offer: ExamOffer;
-  action: BookExamAction;
-}
-
-function OfferButton({ offer, action }: ExamOfferCardProps): ReactNode {
+  actions: OfferActions;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatDate = useFormatDate();
-  const isOnline = useIsOnline();
-  const { session, module, bookingId } = offer;
-
-  if (bookingId) {
-    return (
-      <Button
-        isCompact
-        variant="tinted"
-        label={t('booking.viewBooking')}
-        onPress={() => navigation.navigate('Booking', { bookingId })}
-        style={styles.button}
-      />
-    );
-  }
-
-  const status = action.getStatus(session.id);
-  const label = isRetryable(status.failure) ? t('common.tryAgain') : t('booking.book');
-  return (
-    <Button
-      isCompact
-      variant={findBookingRefusal(offer) ? 'tinted' : 'primary'}
-      label={label}
-      accessibilityLabel={`${label} ${module.title}, ${formatDate(session.startsAt, 'dayMonth')}`}
-      isLoading={status.isSubmitting}
-      isDisabled={!isOnline}
-      onPress={() => action.bookExam(session.id)}
-      style={styles.button}
-    />
-  );
-}
-
-export function ExamOfferCard({ offer, action }: ExamOfferCardProps): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const { session, availability } = offer;
-  const { failure } = action.getStatus(session.id);
+  const isDisabled = !useIsOnline() && !offer.bookingId;
+  const { session, module, availability } = offer;
+  const { isSubmitting, failure } = actions.getStatus(session.id);
+  const button = actions.getButton(offer);
+  const label = isRetryable(failure) ? t('common.tryAgain') : button.label;
   return (
     <Card>
       <ExamHeading
@@ -71,16 +40,27 @@ export function ExamOfferCard({ offer, action }: ExamOfferCardProps): ReactNode 
       />
       <SeatMeter session={session} availability={availability} />
       {failure && <Banner tone="danger" message={failure.message} />}
-      <Row isJustified gap="sm">
-        {isOnline || offer.bookingId ? (
-          <EligibilityBadge offer={offer} />
-        ) : (
+      <Row isWrapping gap="sm" style={styles.actionRow}>
+        {isDisabled ? (
           <IconText icon="cloud-offline-outline">{t('booking.bookOffline')}</IconText>
+        ) : (
+          <EligibilityBadge offer={offer} />
         )}
-        <OfferButton offer={offer} action={action} />
+        <Button
+          {...button}
+          isCompact
+          label={label}
+          accessibilityLabel={`${label} ${module.title}, ${formatDate(session.startsAt, 'dayMonth')}`}
+          isLoading={isSubmitting}
+          isDisabled={isDisabled}
+          style={styles.button}
+        />
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ button: { minWidth: 96, maxWidth: '62%' } });
+const styles = StyleSheet.create({
+  actionRow: { rowGap: spacing.sm },
+  button: { minWidth: 88, marginLeft: 'auto' },
+});

@@ -1,8 +1,8 @@
 import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { BookExamAction } from '../../hooks/exams/useBookExam';
 import { type ExamOffer, isOpenNow } from '../../hooks/exams/useExamOffers';
+import type { OfferActions } from '../../hooks/exams/useOfferActions';
 import { EmptyState } from '../ui/EmptyState';
 import { ScreenList } from '../ui/ScreenList';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -10,13 +10,13 @@ import { ExamOfferCard } from './ExamOfferCard';
 
 interface OpenSessionListProps {
   offers: ExamOffer[];
-  action: BookExamAction;
+  actions: OfferActions;
   onShowBookings: () => void;
 }
 
 export function OpenSessionList({
   offers,
-  action,
+  actions,
   onShowBookings,
 }: OpenSessionListProps): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function OpenSessionList({
         },
       ]}
       getItemKey={({ session }) => session.id}
-      renderItem={(offer) => <ExamOfferCard offer={offer} action={action} />}
+      renderItem={(offer) => <ExamOfferCard offer={offer} actions={actions} />}
       emptyState={
         <EmptyState
           illustration="exams"

@@ -5,7 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../contexts/ThemeContext';
-import { ScreenHeader } from './ScreenHeader';
+import { ScreenHeader, type TitleAction } from './ScreenHeader';
 
 interface ScreenLayout {
   /** Padding that keeps scrolling content clear of the header and the home indicator. */
@@ -25,6 +25,8 @@ export function useScreenLayout(): ScreenLayout {
 export interface ScreenProps {
   title: string;
   overline: string;
+  /** Makes the title pressable. */
+  titleAction?: TitleAction;
   /** Controls at the right of the title. */
   headerActions?: ReactNode;
   /** Content below the title, on the gradient. */
@@ -41,6 +43,7 @@ export interface ScreenProps {
 export function Screen({
   title,
   overline,
+  titleAction,
   headerActions,
   headerContent,
   isHeaderOverlapped = false,
@@ -63,6 +66,7 @@ export function Screen({
       <ScreenHeader
         title={title}
         overline={overline}
+        titleAction={titleAction}
         isTab={isTab}
         isOverlapped={isHeaderOverlapped}
         actions={headerActions}

@@ -9,13 +9,20 @@ import { useProfile } from '../../contexts/ProfileContext';
 import { createStylesHook } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { GradientBackground } from './GradientBackground';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
 
+export interface TitleAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface ScreenHeaderProps {
   title: string;
   overline: string;
+  titleAction?: TitleAction;
   isTab: boolean;
   isOverlapped: boolean;
   actions?: ReactNode;
@@ -43,6 +50,7 @@ function SettingsButton(): ReactNode {
 export function ScreenHeader({
   title,
   overline,
+  titleAction,
   isTab,
   isOverlapped,
   actions,
@@ -70,14 +78,17 @@ export function ScreenHeader({
           />
         )}
         <View style={styles.titles}>
-          <AppText
-            variant="overline"
-            color="onHeaderSecondary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={FIXED_FRAME_MAX_FONT_SCALE}
-          >
-            {overline}
-          </AppText>
+          <Row gap="xs">
+            <AppText
+              variant="overline"
+              color="onHeaderSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={FIXED_FRAME_MAX_FONT_SCALE}
+            >
+              {overline}
+            </AppText>
+            {titleAction && <Icon name="chevron-down" size={14} color="onHeaderSecondary" />}
+          </Row>
           <AppText
             role="heading"
             variant={isTab ? 'display' : 'title'}
@@ -88,6 +99,13 @@ export function ScreenHeader({
           >
             {title}
           </AppText>
+          {titleAction && (
+            <Touchable
+              aria-label={titleAction.label}
+              onPress={titleAction.onPress}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
         </View>
         <Row gap="sm">
           {actions}

@@ -3,8 +3,9 @@ import {
   type BookingCheckInput,
   getBookingWindowState,
 } from '@cavalletto/domain/exams/bookingChecks';
-import type { ExamSession } from '@cavalletto/domain/exams/types';
+import type { ExamSession, SeatAvailability } from '@cavalletto/domain/exams/types';
 import { listEntriesAwaitingExam } from '@cavalletto/domain/study-plan/plan';
+import type { Enrolment } from '@cavalletto/domain/study-plan/types';
 import { sortBy } from 'es-toolkit';
 import { useProfile } from '../../contexts/ProfileContext';
 import { queryUpcomingExamSessions } from '../../services/exams/studentQueries';
@@ -22,6 +23,16 @@ export interface ExamOffer extends Exam, BookingCheckInput {
   history: AttendanceHistory;
   /** The student's active booking in this exam session. */
   bookingId: string | null;
+  /** The student's position in this exam session's waiting list, from 1. */
+  waitlistPosition: number | null;
+}
+
+function findWaitlistPosition(
+  { waitlistEntryIds }: SeatAvailability,
+  enrolment: Enrolment | null,
+): number | null {
+  const index = waitlistEntryIds.findIndex((id) => id === enrolment?.activeWaitlistEntryId);
+  return index === -1 ? null : index + 1;
 }
 
 function useExamOffers(sessions: QueryState<ExamSession[]>): QueryState<ExamOffer[]> {
@@ -63,6 +74,7 @@ function useExamOffers(sessions: QueryState<ExamSession[]>): QueryState<ExamOffe
         history,
         prerequisites: entry?.prerequisites ?? [],
         attendance: summarizeAttendance(history, enrolment, now),
+        waitlistPosition: findWaitlistPosition(availability, enrolment),
         bookedSession: bookedExam?.session ?? null,
         bookingId: bookedExam?.session.id === exam.session.id ? bookedExam.booking.id : null,
       };
@@ -70,25 +82,29 @@ function useExamOffers(sessions: QueryState<ExamSession[]>): QueryState<ExamOffe
   );
 }
 
-/** Returns the exam sessions of the student's plan whose booking is open or is still to open. */
-export function useOpenExamOffers(): QueryState<ExamOffer[]> {
-  const student = useProfile();
+/** Returns the exam sessions of `moduleIds` whose booking is open or is still to open. */
+export function useModuleExamOffers(moduleIds: string[] | undefined): QueryState<ExamOffer[]> {
   const now = useNow();
-  const plan = useStudyPlan(student);
-  const entries = plan.data && listEntriesAwaitingExam(plan.data, student.year);
   const sessionLists = useLiveQueries(
-    entries?.map(({ module }) => queryUpcomingExamSessions(module.id, now)),
+    moduleIds?.map((moduleId) => queryUpcomingExamSessions(moduleId, now)),
   );
   const offers = useExamOffers(
-    mapQuery(combineQueries({ plan, sessionLists }), (data) =>
-      sortBy(data.sessionLists.flat(), ['startsAt']),
-    ),
+    mapQuery(sessionLists, (lists) => sortBy(lists.flat(), ['startsAt'])),
   );
   return mapQuery(offers, (allOffers) =>
     allOffers.filter((offer) =>
       ['open', 'not_yet_open'].includes(getBookingWindowState(offer.session, offer.now)),
     ),
   );
+}
+
+/** Returns the offers of every module whose exam the signed-in student is due to take. */
+export function useOpenExamOffers(): QueryState<ExamOffer[]> {
+  const student = useProfile();
+  const plan = useStudyPlan(student);
+  const entries = plan.data && listEntriesAwaitingExam(plan.data, student.year);
+  const offers = useModuleExamOffers(entries?.map(({ module }) => module.id));
+  return mapQuery(combineQueries({ plan, offers }), (data) => data.offers);
 }
 
 /** The data is null when the exam session does not exist. */

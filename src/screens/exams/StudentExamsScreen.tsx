@@ -2,14 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingList } from '../../components/exams/BookingList';
 import { OpenSessionList } from '../../components/exams/OpenSessionList';
+import { OfferConfirmationSheet } from '../../components/exams/OfferConfirmationSheet';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useProfile } from '../../contexts/ProfileContext';
 import { useNow } from '../../hooks/common/useNow';
 import { isUpcoming, useBookedExams } from '../../hooks/exams/useBookedExams';
-import { useBookExam } from '../../hooks/exams/useBookExam';
 import { isOpenNow, useOpenExamOffers } from '../../hooks/exams/useExamOffers';
+import { useOfferActions } from '../../hooks/exams/useOfferActions';
 
 type Segment = 'sessions' | 'bookings';
 
@@ -19,7 +20,7 @@ export function StudentExamsScreen(): ReactNode {
   const [segment, setSegment] = useState<Segment>('sessions');
   const offers = useOpenExamOffers();
   const bookedExams = useBookedExams(useProfile().id);
-  const bookExamAction = useBookExam();
+  const actions = useOfferActions();
   const openCount = offers.data?.filter(isOpenNow).length;
   const upcomingCount = bookedExams.data?.filter((exam) => isUpcoming(exam, now)).length;
 
@@ -49,7 +50,7 @@ export function StudentExamsScreen(): ReactNode {
           {(data) => (
             <OpenSessionList
               offers={data}
-              action={bookExamAction}
+              actions={actions}
               onShowBookings={() => setSegment('bookings')}
             />
           )}
@@ -61,6 +62,7 @@ export function StudentExamsScreen(): ReactNode {
           )}
         </QueryView>
       )}
+      {actions.confirmation && <OfferConfirmationSheet {...actions.confirmation} />}
     </Screen>
   );
 }

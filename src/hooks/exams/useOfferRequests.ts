@@ -5,20 +5,25 @@ import { useProfile } from '../../contexts/ProfileContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { playSuccessHaptic } from '../../services/device/haptics';
 import { queryStudentBookings } from '../../services/exams/studentQueries';
-import { useCallable } from '../common/useCallable';
+import { callFunction } from '../../services/firebase/callFunction';
 import { useLiveQuery } from '../common/useLiveQuery';
-import type { SubmissionStatus } from '../common/useSubmission';
+import { type SubmissionStatus, type SubmitResult, useSubmission } from '../common/useSubmission';
 
-export interface BookExamAction {
-  bookExam: (sessionId: string) => Promise<void>;
+export interface OfferRequest {
+  name: 'bookExam' | 'moveBooking' | 'joinWaitlist' | 'leaveWaitlist';
+  sessionId: string;
+}
+
+interface OfferRequests {
+  submitRequest: (request: OfferRequest) => Promise<SubmitResult<unknown>>;
+  /** Returns the status of the last request if it was for `sessionId`, and otherwise idle. */
   getStatus: (sessionId: string) => SubmissionStatus;
 }
 
-/** Books an exam session and opens the confirmation. */
-export function useBookExam(): BookExamAction {
+/** Sends the student's requests about exam sessions, and opens the confirmation of a new booking. */
+export function useOfferRequests(): OfferRequests {
   const navigation = useNavigation();
-  const { clock } = useServices().backend;
-  const submission = useCallable('bookExam');
+  const { backend } = useServices();
   const bookings = useLiveQuery(queryStudentBookings(useProfile().id)).data;
   const [submittedSessionId, setSubmittedSessionId] = useState<string | null>(null);
   // "Try again" sends the same `requestId`, so a request that did commit is not booked twice.
@@ -38,22 +43,23 @@ export function useBookExam(): BookExamAction {
   // When only the reply is lost, the bookings listener reports the booking.
   useEffect(() => bookings?.forEach(({ id }) => confirmBooking(id)), [bookings, confirmBooking]);
 
-  async function bookExam(sessionId: string): Promise<void> {
-    if (submission.isSubmitting) return;
+  const submission = useSubmission<OfferRequest, unknown>(async ({ name, sessionId }) => {
+    setSubmittedSessionId(sessionId);
+    if (name === 'joinWaitlist' || name === 'leaveWaitlist')
+      return callFunction(backend, name, { sessionId });
+
     if (unconfirmedRequest.current?.sessionId !== sessionId) {
       unconfirmedRequest.current = { sessionId, requestId: randomUUID() };
     }
-    setSubmittedSessionId(sessionId);
-    const result = await submission.submit({
-      ...unconfirmedRequest.current,
-      expiresAt: clock.getRequestExpiry(),
-    });
+    const expiresAt = backend.clock.getRequestExpiry();
+    const result = await callFunction(backend, name, { ...unconfirmedRequest.current, expiresAt });
     if (result.ok) confirmBooking(result.bookingId);
-  }
+    return result;
+  });
 
-  function getStatus(sessionId: string): SubmissionStatus {
-    return sessionId === submittedSessionId ? submission : { isSubmitting: false, failure: null };
-  }
-
-  return { bookExam, getStatus };
+  return {
+    submitRequest: submission.submit,
+    getStatus: (sessionId) =>
+      sessionId === submittedSessionId ? submission : { isSubmitting: false, failure: null },
+  };
 }
