@@ -10,6 +10,9 @@ import { addCleanup, startProcess } from './lifecycle';
 
 export const EMULATOR_LOG_PATH = `emulators-${PORT_OFFSET}.log`;
 
+/** The benchmarks set this to an entry that adds their baseline function. */
+const FUNCTIONS_ENTRY_POINT = String(process.env.FUNCTIONS_ENTRY_POINT ?? 'dev/functions/index.ts');
+
 const EMULATOR_NAMES = [
   'auth',
   'firestore',
@@ -35,7 +38,7 @@ function writeLocalConfig(host: string): string {
 
 async function watchFunctions(): Promise<void> {
   const build = await context(
-    getFunctionsBuildOptions('dev/functions/index.ts', 'dev/functions/lib/index.js'),
+    getFunctionsBuildOptions(FUNCTIONS_ENTRY_POINT, 'dev/functions/lib/index.js'),
   );
   await build.rebuild();
   await build.watch();

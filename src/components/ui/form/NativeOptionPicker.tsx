@@ -1,10 +1,11 @@
 import { Picker } from '@react-native-picker/picker';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../contexts/ThemeContext';
 import type { OptionPickerProps } from '../../../services/device/pickers';
 import { Button } from '../Button';
+import { OptionSheet } from '../OptionSheet';
 import { Sheet } from '../Sheet';
 
 function IosOptionPicker({
@@ -38,8 +39,8 @@ function IosOptionPicker({
 }
 
 /**
- * Android's dialog belongs to a spinner view, which stays invisible here. The view stays mounted
- * after the dialog closes, because the selection event can arrive after `onBlur`.
+ * An invisible spinner covers the field, so a tap opens Android's own dialog. TalkBack and a
+ * hardware keyboard activate the field's button instead, which sets `isOpen`.
  */
 function AndroidOptionPicker({
   isOpen,
@@ -50,27 +51,33 @@ function AndroidOptionPicker({
   onDismiss,
 }: OptionPickerProps): ReactNode {
   const { t } = useTranslation();
-  const picker = useRef<Picker<number>>(null);
-  useEffect(() => {
-    if (isOpen) picker.current?.focus();
-  }, [isOpen]);
-
+  const options = labels.map((label, index) => ({ label, value: index }));
   return (
-    <Picker
-      ref={picker}
-      importantForAccessibility="no-hide-descendants"
-      prompt={title}
-      selectedValue={selectedIndex}
-      onValueChange={(index) => onConfirm(index)}
-      onBlur={onDismiss}
-      style={styles.spinner}
-    >
-      {/* A spinner always has a selection, and reports no event when that one is chosen again. */}
-      <Picker.Item label={t('common.form.choose')} value={-1} enabled={false} />
-      {labels.map((label, index) => (
-        <Picker.Item key={index} label={label} value={index} />
-      ))}
-    </Picker>
+    <>
+      <View aria-hidden style={styles.overlay}>
+        <Picker
+          prompt={title}
+          selectedValue={selectedIndex}
+          onValueChange={(index) => onConfirm(index)}
+          style={styles.spinner}
+        >
+          {/* A spinner always has a selection, and reports no event when that one is chosen again. */}
+          <Picker.Item label={t('common.form.choose')} value={-1} enabled={false} />
+          {options.map((option) => (
+            <Picker.Item key={option.value} {...option} />
+          ))}
+        </Picker>
+      </View>
+      {isOpen && (
+        <OptionSheet
+          title={title}
+          options={options}
+          selectedValues={[selectedIndex]}
+          onSelect={onConfirm}
+          onClose={onDismiss}
+        />
+      )}
+    </>
   );
 }
 
@@ -80,5 +87,6 @@ export function NativeOptionPicker(props: OptionPickerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  spinner: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+  overlay: { ...StyleSheet.absoluteFill, opacity: 0 },
+  spinner: { flex: 1 },
 });

@@ -69,7 +69,7 @@ export function SelectField<Values extends FieldValues, Input, Value>({
           onClose={() => setIsOpen(false)}
         />
       )}
-      {!isSearchable && options.length > 0 && (
+      {!isSearchable && !isDisabled && options.length > 0 && (
         <OptionPicker
           isOpen={isOpen}
           title={label}

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Picker } from '@react-native-picker/picker';
 import { act, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { Platform, UIManager } from 'react-native';
+import { Platform } from 'react-native';
 import { pressButton } from '../../../../tests/support/interactions';
 import { LocaleProvider } from '../../../contexts/LocaleContext';
 import { ServicesContext } from '../../../contexts/ServicesContext';
@@ -16,9 +16,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-
-// `focus` opens Android's dialog through a native command.
-jest.spyOn(UIManager, 'getViewManagerConfig').mockReturnValue({ Commands: { focus: 1 } });
 
 const ROOM_OPTIONS = [
   { value: 'room-1', label: 'Aula 4' },
