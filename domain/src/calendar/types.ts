@@ -23,3 +23,15 @@ export interface Lesson extends LessonFields {
   isAttendanceRecorded: boolean;
   updatedAt: number;
 }
+
+/** `following` is a lesson and every later lesson of its series. */
+export const EDIT_SCOPES = ['single', 'following'] as const;
+
+export type EditScope = (typeof EDIT_SCOPES)[number];
+
+export interface WeeklyRecurrence {
+  /** Any time on the last day that can have a lesson. */
+  untilAt: number;
+  /** Dates (YYYY-MM-DD) without a lesson. The first lesson is never skipped. */
+  skippedDateKeys: string[];
+}
