@@ -3,6 +3,7 @@ import { seedDemoAcademy, seedFirstStaff } from '../demo/seed';
 import { ports } from '../ports';
 import { EMULATOR_LOG_PATH } from '../server/emulators';
 import { runScript, startProcess, waitForExit } from '../server/lifecycle';
+import { startScheduler } from '../server/scheduler';
 import { startBackend } from '../server/startBackend';
 
 function printAddresses(isLan: boolean): void {
@@ -12,6 +13,7 @@ function printAddresses(isLan: boolean): void {
   console.log(`
   Browser preview   http://localhost:${ports.expo}
   Phone             ${phoneHint}
+  Emails and pushes http://localhost:${ports.standIns}/outbox
   Token issuer      http://127.0.0.1:${ports.issuer}
   Emulators         Auth :${ports.auth}, Firestore :${ports.firestore}, Functions :${ports.functions} (${EMULATOR_LOG_PATH})
 `);
@@ -28,6 +30,7 @@ runScript(async () => {
   console.log('Starting the emulators…');
   await startBackend(options.lan ? '0.0.0.0' : '127.0.0.1');
   await (options.empty ? seedFirstStaff(Date.now()) : seedDemoAcademy(Date.now()));
+  startScheduler();
   printAddresses(options.lan);
 
   const expoArgs = [

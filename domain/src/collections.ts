@@ -3,6 +3,7 @@ import type { Lesson } from './calendar/types';
 import type { AuditEntry } from './common/auditEntry';
 import type { Booking, ExamSession, SeatAvailability, WaitlistEntry } from './exams/types';
 import type { Module, Programme, Room } from './modules/types';
+import type { NoticeDelivery } from './notices/delivery';
 import type { Notice, NoticeRead } from './notices/types';
 import type { Profile, PublicProfile } from './people/types';
 import type { Enrolment } from './study-plan/types';
@@ -18,6 +19,7 @@ export interface Collections {
   examSessions: ExamSession;
   lessons: Lesson;
   modules: Module;
+  noticeDeliveries: NoticeDelivery;
   noticeReads: NoticeRead;
   notices: Notice;
   profiles: Profile;

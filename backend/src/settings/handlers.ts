@@ -1,1 +1,3 @@
-export const settingsHandlers = {};
+import { registerPushToken } from './registerPushToken';
+
+export const settingsHandlers = { registerPushToken };

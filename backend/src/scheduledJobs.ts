@@ -1,0 +1,8 @@
+import { settleWaitlists } from './exams/settleWaitlists';
+import { sendDeadlineNotices } from './notices/sendDeadlineNotices';
+
+/** The periodic functions, by deployed name. */
+export const scheduledJobs = {
+  sendDeadlineNotices: { schedule: 'every 15 minutes', handler: sendDeadlineNotices },
+  settleWaitlists: { schedule: 'every 5 minutes', handler: settleWaitlists },
+};
