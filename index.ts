@@ -4,8 +4,10 @@ import { App } from './src/App';
 import { createPhoneServices } from './src/phoneServices';
 import { createOidcIdentityProvider } from './src/services/auth/oidcIdentityProvider';
 import { readConfiguration } from './src/services/configuration';
+import { registerBackgroundPushTask } from './src/services/device/push';
 import { createBackend } from './src/services/firebase/backend';
 import { createSecurePersistence } from './src/services/firebase/securePersistence';
+import { applyPushToReminders } from './src/services/settings/reminders';
 import type { Services } from './src/services/types';
 
 const configuration = readConfiguration();
@@ -22,4 +24,5 @@ const services: Services = {
   identityProvider: createOidcIdentityProvider(configuration.oidc),
 };
 
+void registerBackgroundPushTask((payload) => applyPushToReminders(services, payload));
 registerRootComponent(() => createElement(App, { services }));

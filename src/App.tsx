@@ -10,6 +10,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { fontAssets } from './constants/fonts';
 import { AuthProvider } from './contexts/AuthContext';
 import { LocaleProvider } from './contexts/LocaleContext';
+import { NotificationPermissionProvider } from './contexts/NotificationPermissionContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import { ThemeProvider } from './contexts/ThemeContext';
 import { ToastProvider } from './contexts/ToastContext';
@@ -33,7 +34,9 @@ export function App({ services }: { services: Services }): ReactNode {
               <LocaleProvider locale={languageCode === 'it' ? 'it' : 'en'}>
                 <StatusBar style="light" />
                 <ToastProvider>
-                  <AuthProvider>{(areFontsLoaded || fontError) && <AuthSwitch />}</AuthProvider>
+                  <NotificationPermissionProvider>
+                    <AuthProvider>{(areFontsLoaded || fontError) && <AuthSwitch />}</AuthProvider>
+                  </NotificationPermissionProvider>
                 </ToastProvider>
               </LocaleProvider>
             </ThemeProvider>

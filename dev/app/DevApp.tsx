@@ -3,12 +3,12 @@ import { browserSessionPersistence } from 'firebase/auth';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { App } from '../../src/App';
-import { createPhoneServices } from '../../src/phoneServices';
 import { createSecurePersistence } from '../../src/services/firebase/securePersistence';
 import type { Services } from '../../src/services/types';
 import { ports } from '../ports';
 import { AccountChooser, createChooserIdentityProvider } from './AccountChooser';
 import { createBrowserServices } from './browserServices';
+import { createDevPhoneServices } from './devPhoneServices';
 import { createEmulatorBackend } from './emulatorBackend';
 
 const isBrowser = Platform.OS === 'web';
@@ -16,7 +16,9 @@ const host = isBrowser
   ? window.location.hostname
   : new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
 const standInsUrl = `http://${host}:${ports.standIns}`;
-const deviceServices = isBrowser ? createBrowserServices() : createPhoneServices();
+const deviceServices = isBrowser
+  ? createBrowserServices(standInsUrl)
+  : createDevPhoneServices(standInsUrl);
 
 const services: Services = {
   ...deviceServices,

@@ -1,6 +1,12 @@
 import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 import { restoreAccount, signOutAccount, watchSessionEnd } from '../services/auth/account';
 import { openProfileCache, type ProfileCache } from '../services/cache/profileCache';
+import {
+  type DeviceSettings,
+  eraseDeviceSettings,
+  readDeviceSettings,
+} from '../services/settings/deviceSettings';
+import { eraseReminders } from '../services/settings/reminders';
 import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './ServicesContext';
 
@@ -9,7 +15,7 @@ export type SignOutReason = 'requested' | 'accountNotEnabled' | 'unauthenticated
 type AuthState =
   | { status: 'restoring' }
   | { status: 'signedOut'; reason: SignOutReason }
-  | { status: 'signedIn'; cache: ProfileCache };
+  | { status: 'signedIn'; cache: ProfileCache; initialSettings: DeviceSettings };
 
 interface Auth {
   state: AuthState;
@@ -32,6 +38,7 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
       setState({
         status: 'signedIn',
         cache: await openProfileCache(backend.firestore, storage, profileId),
+        initialSettings: await readDeviceSettings(storage),
       });
     },
     [services],
@@ -42,7 +49,12 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
       setState((current) =>
         current.status === 'signedIn' ? { status: 'signedOut', reason } : current,
       );
-      await Promise.all([cache?.erase(), signOutAccount(services)]);
+      await Promise.all([
+        cache?.erase(),
+        signOutAccount(services),
+        eraseReminders(services),
+        eraseDeviceSettings(services.storage),
+      ]);
     },
     [cache, services],
   );

@@ -7,22 +7,29 @@ import { ErrorScreen } from '../components/ui/ErrorScreen';
 import { useAuth } from '../contexts/AuthContext';
 import { CacheProvider } from '../contexts/CacheContext';
 import { useProfile } from '../contexts/ProfileContext';
+import { RemindersProvider } from '../contexts/RemindersContext';
+import { SettingsProvider } from '../contexts/SettingsContext';
+import { usePushHandler } from '../hooks/settings/usePushHandler';
+import { usePushRegistration } from '../hooks/settings/usePushRegistration';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { RootNavigator } from './RootNavigator';
 
 function SignedInApp(): ReactNode {
   const { role } = useProfile();
+  usePushHandler();
+  if (role !== 'student') return <RootNavigator />;
   return (
-    <>
+    <RemindersProvider>
       <RootNavigator />
-      {role === 'student' && <StudentDataSync />}
-    </>
+      <StudentDataSync />
+    </RemindersProvider>
   );
 }
 
 /** Shows sign-in or the signed-in app. The splash screen covers the restore from local storage. */
 export function AuthSwitch(): ReactNode {
   const { state } = useAuth();
+  usePushRegistration();
 
   useEffect(() => {
     if (state.status !== 'restoring') hideSplashScreen();
@@ -34,7 +41,9 @@ export function AuthSwitch(): ReactNode {
       {state.status === 'signedIn' && (
         <CacheProvider cache={state.cache}>
           <ProfileProvider>
-            <SignedInApp />
+            <SettingsProvider initialSettings={state.initialSettings}>
+              <SignedInApp />
+            </SettingsProvider>
           </ProfileProvider>
         </CacheProvider>
       )}

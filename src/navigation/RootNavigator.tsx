@@ -1,9 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, type ReactNode, useState } from 'react';
 import { useProfile } from '../contexts/ProfileContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { linking } from './linking';
+import { NotificationLinks } from './NotificationLinks';
 import { listStackRoutes } from './roleRoutes';
 import { RoleTabs } from './RoleTabs';
 import type { StackParams } from './types';
@@ -13,6 +14,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 export function RootNavigator(): ReactNode {
   const { role } = useProfile();
   const { colors, isDark } = useTheme();
+  const [isReady, setIsReady] = useState(false);
   const theme = {
     ...DefaultTheme,
     dark: isDark,
@@ -24,6 +26,7 @@ export function RootNavigator(): ReactNode {
       linking={linking}
       theme={theme}
       documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={RoleTabs} />
@@ -38,6 +41,7 @@ export function RootNavigator(): ReactNode {
           />
         ))}
       </Stack.Navigator>
+      {isReady && <NotificationLinks />}
     </NavigationContainer>
   );
 }

@@ -5,19 +5,21 @@ import { act, cleanup, render, screen, waitFor } from '@testing-library/react-na
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { AppState } from 'react-native';
 import { createEmulatorBackend } from '../../dev/app/emulatorBackend';
+import { createFakePushReceiver } from '../../dev/app/fakePushReceiver';
+import { MemoryNotifications } from '../../dev/app/MemoryNotifications';
 import { fetchIdentityProof } from '../../dev/app/standInClient';
-import { DEMO_PROJECT_ID, ports } from '../../dev/ports';
+import { DEMO_PROJECT_ID } from '../../dev/ports';
 import { clearDatabase } from '../../dev/server/clearDatabase';
 import { App } from '../../src/App';
 import type { Backend } from '../../src/services/firebase/backend';
 import type { Services } from '../../src/services/types';
 import { pressButton } from './interactions';
 import { MemoryStorage } from './MemoryStorage';
+import { STAND_INS_URL } from './outbox';
 import { TestDateTimePicker } from './TestDateTimePicker';
 import { BrowserOptionPicker } from '../../dev/app/BrowserPickers';
-
-const STAND_INS_URL = `http://127.0.0.1:${ports.standIns}`;
 
 /** `stalled` is a network that reports a connection but carries no traffic. */
 type NetworkState = 'online' | 'offline' | 'stalled';
@@ -31,6 +33,9 @@ export class TestPhone {
     shareCsv: jest.fn().mockResolvedValue(undefined),
     sharePdf: jest.fn().mockResolvedValue(undefined),
   };
+  readonly calendar = { addEntry: jest.fn().mockResolvedValue('saved') };
+  /** Its `permission` is 'granted' unless a test sets another before the launch. */
+  readonly notifications = new MemoryNotifications();
   private readonly appName = randomUUID();
   private backend: Backend | null = null;
   private email = '';
@@ -60,6 +65,13 @@ export class TestPhone {
     cleanup();
     await deleteApp(this.backend.auth.app);
     this.backend = null;
+  }
+
+  /** Sends `active` to each subscribed listener of the preset's AppState mock. */
+  returnToForeground() {
+    const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+    const subscriptions = calls.filter((_, index) => !results[index].value.remove.mock.lastCall);
+    act(() => subscriptions.forEach(([, listener]) => listener('active')));
   }
 
   async setNetworkState(state: NetworkState) {
@@ -107,6 +119,11 @@ export class TestPhone {
         },
       },
       files: this.files,
+      calendar: this.calendar,
+      notifications: this.notifications,
+      pushGateway: createFakePushReceiver(STAND_INS_URL, this.storage, (notification) =>
+        this.notifications.displayNotification(notification),
+      ),
       DateTimePicker: TestDateTimePicker,
       OptionPicker: BrowserOptionPicker,
     };

@@ -2,14 +2,13 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAuth } from '../../contexts/AuthContext';
 import { useCache } from '../../contexts/CacheContext';
-import { LocaleProvider } from '../../contexts/LocaleContext';
 import { ProfileContext } from '../../contexts/ProfileContext';
 import { useRecord } from '../../hooks/common/useRecords';
 import { Button } from '../ui/Button';
 import { PlainScreen } from '../ui/PlainScreen';
 import { QueryFallback } from '../ui/QueryFallback';
 
-/** Provides the signed-in profile and its language, and signs out when the office deactivates it. */
+/** Provides the signed-in profile, and signs out when the office deactivates it. */
 export function ProfileProvider({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { signOut } = useAuth();
@@ -30,9 +29,5 @@ export function ProfileProvider({ children }: { children: ReactNode }): ReactNod
       </PlainScreen>
     );
   }
-  return (
-    <ProfileContext value={profile}>
-      <LocaleProvider locale={profile.locale}>{children}</LocaleProvider>
-    </ProfileContext>
-  );
+  return <ProfileContext value={profile}>{children}</ProfileContext>;
 }

@@ -4,15 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { BookingTicket } from '../../components/exams/BookingTicket';
+import { ReminderRow } from '../../components/settings/ReminderRow';
 import { AppText } from '../../components/ui/AppText';
 import { BrandScreen } from '../../components/ui/BrandScreen';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
 import { Skeleton } from '../../components/ui/Skeleton';
+import { IconTile } from '../../components/ui/Tile';
 import { getTileColor, MOTION_DURATION_MS, radius, spacing } from '../../constants/theme';
 import { useProfile } from '../../contexts/ProfileContext';
 import { createStylesHook } from '../../contexts/ThemeContext';
 import { useBookedExam } from '../../hooks/exams/useBookedExams';
+import { useAddToCalendar } from '../../hooks/settings/useAddToCalendar';
 import type { StackScreenProps } from '../../navigation/types';
 
 export function BookingConfirmationScreen({
@@ -21,12 +25,23 @@ export function BookingConfirmationScreen({
 }: StackScreenProps<'BookingConfirmation'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fullName } = useProfile();
+  const { fullName, email } = useProfile();
+  const addToCalendar = useAddToCalendar();
   const exam = useBookedExam(route.params.bookingId).data;
   return (
     <BrandScreen
       footer={
-        <Button variant="accent" label={t('common.done')} onPress={() => navigation.goBack()} />
+        <>
+          {exam && (
+            <Button
+              variant="onHeader"
+              icon="calendar-outline"
+              label={t('settings.calendar.add')}
+              onPress={() => addToCalendar(exam)}
+            />
+          )}
+          <Button variant="accent" label={t('common.done')} onPress={() => navigation.goBack()} />
+        </>
       }
     >
       <View style={styles.heading}>
@@ -42,7 +57,18 @@ export function BookingConfirmationScreen({
           {t('booking.confirmation.greeting', { name: getFirstName(fullName) })}
         </AppText>
       </View>
-      {exam ? <BookingTicket exam={exam} /> : <Skeleton shape="detail" />}
+      {exam ? (
+        <BookingTicket exam={exam}>
+          <ListRow
+            title={t('settings.confirmationSent')}
+            subtitle={email}
+            leading={<IconTile icon="mail-outline" />}
+          />
+          <ReminderRow exam={exam} />
+        </BookingTicket>
+      ) : (
+        <Skeleton shape="detail" />
+      )}
     </BrandScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { SignInInput, SignInOutput } from '@cavalletto/domain/auth/signIn';
 import type { Result } from '@cavalletto/domain/common/contract';
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import type { KeyValueStorage } from '../device/storage';
 import { sendRequest } from '../firebase/callFunction';
 import { runWithTimeout } from '../runWithTimeout';
 import type { Services } from '../types';
@@ -8,6 +9,10 @@ import type { Services } from '../types';
 const PROFILE_ID_KEY = 'cavalletto.profileId';
 
 type AccountServices = Pick<Services, 'backend' | 'storage'>;
+
+export function readSignedInProfileId(storage: KeyValueStorage): Promise<string | null> {
+  return storage.getItem(PROFILE_ID_KEY);
+}
 
 /**
  * Returns the profile that was signed in at the last launch. It reads local storage only, because
@@ -18,7 +23,7 @@ export async function restoreAccount({
   storage,
 }: AccountServices): Promise<string | null> {
   const [profileId] = await Promise.all([
-    storage.getItem(PROFILE_ID_KEY),
+    readSignedInProfileId(storage),
     backend.clock.restoreOffset(),
   ]);
   // The iOS keychain survives an uninstall, so it can hold the tokens of an earlier installation.
