@@ -54,6 +54,7 @@ export class Preview {
       const image = await this.page.screenshot({
         path: `screenshots/${this.variant}/${name}.png`,
         animations: 'disabled',
+        style: '#notification-banner { display: none }',
       });
       const isAtRest = image.equals(previousImage);
       previousImage = image;
