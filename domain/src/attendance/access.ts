@@ -1,5 +1,5 @@
 import type { Lesson } from '../calendar/types';
-import { addDays, getDayRange } from '../common/time';
+import { addDays, getDayRange, isSameDay } from '../common/time';
 import type { Module } from '../modules/types';
 import type { Profile } from '../people/types';
 
@@ -25,11 +25,16 @@ export function canReadModuleAttendance(profile: AccessInput['profile'], module:
   return profile.role === 'staff' || teacherIds.includes(profile.id);
 }
 
+/** The lesson's own teacher and the module's teacher both manage its attendance. */
+export function isLessonTeacher(profileId: string, lesson: Lesson, module: Module): boolean {
+  return profileId === lesson.teacherId || profileId === module.teacherId;
+}
+
 /** Returns why `profile` cannot change the attendance of `lesson`, or null when they can. */
 export function findAccessRefusal(input: AccessInput): AccessRefusalCode | null {
   const { profile, lesson, module, now } = input;
   const isStaff = profile.role === 'staff';
-  if (!isStaff && ![lesson.teacherId, module.teacherId].includes(profile.id)) return 'forbidden';
+  if (!isStaff && !isLessonTeacher(profile.id, lesson, module)) return 'forbidden';
   if (lesson.status === 'cancelled') return 'lesson_cancelled';
   if (now < getDayRange(lesson.startsAt).startsAt) return 'too_early';
   if (!isStaff && now > getTeacherDeadline(lesson)) return 'too_late';
@@ -43,4 +48,8 @@ export function isAttendancePending(lesson: Lesson, now: number): boolean {
 
 export function isRegistrationOpen(lesson: Lesson): boolean {
   return lesson.status !== 'cancelled' && lesson.isAttendanceOpen;
+}
+
+export function isLessonToday(lesson: Lesson, now: number): boolean {
+  return isSameDay(lesson.startsAt, now) || isSameDay(lesson.endsAt, now);
 }

@@ -3,14 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttendees } from '../../hooks/attendance/useAttendees';
-import { useDescribeRecord } from '../../hooks/attendance/useDescribeRecord';
-import { Avatar } from '../ui/Avatar';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { QueryFallback } from '../ui/QueryFallback';
 import { RowGroup } from '../ui/RowGroup';
-import { PresenceBadge } from './PresenceBadge';
+import { AttendeeRow } from './AttendeeRow';
 import { PresentCount } from './PresentCount';
 
 /** These rows are not virtualised; Open attendance lists a larger class in full. */
@@ -20,7 +18,6 @@ const MAX_ROW_COUNT = 30;
 export function AttendeePreview({ access }: { access: AccessInput }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const describeRecord = useDescribeRecord();
   const { lesson, now } = access;
   const { data: attendees, error } = useAttendees(lesson);
   const openFullList = (): void => navigation.navigate('OpenAttendance', { lessonId: lesson.id });
@@ -28,7 +25,7 @@ export function AttendeePreview({ access }: { access: AccessInput }): ReactNode 
   if (!attendees) return <QueryFallback error={error} skeleton="rows" />;
   if (attendees.length === 0) {
     return (
-      <Banner tone="neutral" icon="people-outline" message={t('attendance.lesson.emptyMessage')} />
+      <Banner tone="neutral" icon="people-outline" message={t('attendance.noStudents.message')} />
     );
   }
   return (
@@ -45,16 +42,11 @@ export function AttendeePreview({ access }: { access: AccessInput }): ReactNode 
         )}
       </PresentCount>
       <RowGroup>
-        {attendees.slice(0, MAX_ROW_COUNT).map(({ student, record }) => (
-          <ListRow
-            key={student.id}
-            accessible
-            leading={<Avatar fullName={student.fullName} />}
-            title={student.fullName}
-            subtitle={describeRecord(record)}
-            trailing={
-              (record !== null || lesson.endsAt <= now) && <PresenceBadge record={record} />
-            }
+        {attendees.slice(0, MAX_ROW_COUNT).map((attendee) => (
+          <AttendeeRow
+            key={attendee.student.id}
+            attendee={attendee}
+            hasLessonEnded={lesson.endsAt <= now}
           />
         ))}
         {attendees.length > MAX_ROW_COUNT && (

@@ -6,11 +6,11 @@ import { useNow } from '../common/useNow';
 import { useRecord } from '../common/useRecords';
 
 /** Returns what decides the signed-in user's access to the attendance of `lesson`. */
-export function useLessonAccess(lesson: Lesson): QueryState<AccessInput | null> {
+export function useLessonAccess(lesson: Lesson | undefined): QueryState<AccessInput | null> {
   const profile = useProfile();
-  const now = useNow([lesson.endsAt, getTeacherDeadline(lesson)]);
+  const now = useNow(lesson && [lesson.endsAt, getTeacherDeadline(lesson)]);
   return mapQuery(
-    useRecord('modules', lesson.moduleId),
-    (module) => module && { profile, lesson, module, now },
+    useRecord('modules', lesson?.moduleId),
+    (module) => lesson && module && { profile, lesson, module, now },
   );
 }

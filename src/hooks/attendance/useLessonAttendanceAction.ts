@@ -2,19 +2,15 @@ import {
   type AccessInput,
   findAccessRefusal,
   isAttendancePending,
+  isLessonToday,
   isRegistrationOpen,
 } from '@cavalletto/domain/attendance/access';
 import type { Attendance } from '@cavalletto/domain/attendance/types';
 import type { Lesson } from '@cavalletto/domain/calendar/types';
-import { isSameDay } from '@cavalletto/domain/common/time';
 import { useLessonAccess } from './useLessonAccess';
 import { useOwnAttendance } from './useOwnAttendance';
 
 export type AttendanceAction = 'register' | 'present' | 'open' | 'showCode' | 'take';
-
-function isCurrentLesson({ lesson, now }: AccessInput): boolean {
-  return isSameDay(lesson.startsAt, now) || (lesson.startsAt <= now && now < lesson.endsAt);
-}
 
 function findStudentAction(
   access: AccessInput,
@@ -22,13 +18,13 @@ function findStudentAction(
 ): AttendanceAction | null {
   if (!record) return isRegistrationOpen(access.lesson) ? 'register' : null;
   const isCounted = record.present && access.lesson.status !== 'cancelled';
-  return isCounted && isCurrentLesson(access) ? 'present' : null;
+  return isCounted && isLessonToday(access.lesson, access.now) ? 'present' : null;
 }
 
 function findTeacherAction(access: AccessInput): AttendanceAction | null {
   if (findAccessRefusal(access)) return null;
   if (access.lesson.isAttendanceOpen) return 'showCode';
-  if (isCurrentLesson(access)) return 'open';
+  if (isLessonToday(access.lesson, access.now)) return 'open';
   return isAttendancePending(access.lesson, access.now) ? 'take' : null;
 }
 

@@ -1,3 +1,9 @@
+import { ModuleAttendanceScreen } from '../../screens/attendance/ModuleAttendanceScreen';
+import { OpenAttendanceScreen } from '../../screens/attendance/OpenAttendanceScreen';
+import { PendingAttendanceScreen } from '../../screens/attendance/PendingAttendanceScreen';
+import { RegisterAttendanceScreen } from '../../screens/attendance/RegisterAttendanceScreen';
+import { StudentAttendanceScreen } from '../../screens/attendance/StudentAttendanceScreen';
+import { TeacherAttendanceScreen } from '../../screens/attendance/TeacherAttendanceScreen';
 import type { AreaRoutes } from '../types';
 
 export type AttendanceParams = {
@@ -8,4 +14,15 @@ export type AttendanceParams = {
   PendingAttendance: undefined;
 };
 
-export const attendanceRoutes: AreaRoutes = { tabs: [], stack: [] };
+export const attendanceRoutes: AreaRoutes = {
+  tabs: [
+    { name: 'Attendance', roles: ['student'], component: StudentAttendanceScreen },
+    { name: 'Attendance', roles: ['teacher'], component: TeacherAttendanceScreen },
+  ],
+  stack: [
+    { name: 'RegisterAttendance', roles: ['student'], component: RegisterAttendanceScreen },
+    { name: 'OpenAttendance', roles: ['teacher', 'staff'], component: OpenAttendanceScreen },
+    { name: 'ModuleAttendance', roles: ['teacher', 'staff'], component: ModuleAttendanceScreen },
+    { name: 'PendingAttendance', roles: ['staff'], component: PendingAttendanceScreen },
+  ],
+};
