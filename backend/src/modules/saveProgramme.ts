@@ -1,7 +1,7 @@
 import type { CallableInput, CallableOutput } from '@cavalletto/domain/callables';
 import { getDatabase, getReference } from '../common/database';
 import { assertNoEditConflict, isAlreadySaved } from '../common/editConflict';
-import { findRecord } from '../common/records';
+import { findRecord, requireRecords } from '../common/records';
 import type { CallContext } from '../common/runCallable';
 import { assertUniqueName } from './assertUniqueName';
 
@@ -9,6 +9,7 @@ export async function saveProgramme(
   { now }: CallContext,
   { expectedUpdatedAt, ...fields }: CallableInput<'saveProgramme'>,
 ): Promise<CallableOutput<'saveProgramme'>> {
+  await requireRecords('modules', fields.moduleIds);
   await getDatabase().runTransaction(async (transaction) => {
     const stored = await findRecord('programmes', fields.id, transaction);
     if (isAlreadySaved(stored, fields)) return;

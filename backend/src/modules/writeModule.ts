@@ -24,14 +24,14 @@ export async function listSubstituteTeacherIds(
   return lessons.length > 0 ? union(substituteIds, [stored.teacherId]) : substituteIds;
 }
 
-/** Writes `module` over `stored`, and moves its id to the `Profile.moduleIds` of its teacher. */
+/** Writes `module` over `stored`, and keeps its id in the `moduleIds` of exactly its teachers. */
 export function writeModule(transaction: Transaction, module: Module, stored: Module | null): void {
   transaction.set(getReference('modules', module.id), module);
   if (stored?.teacherId === module.teacherId) return;
   transaction.update(getReference('profiles', module.teacherId), {
     moduleIds: FieldValue.arrayUnion(module.id),
   });
-  if (stored) {
+  if (stored && !module.substituteTeacherIds.includes(stored.teacherId)) {
     transaction.update(getReference('profiles', stored.teacherId), {
       moduleIds: FieldValue.arrayRemove(module.id),
     });

@@ -1,0 +1,5 @@
+import type { Module } from './types';
+
+export function joinTitles(modules: Pick<Module, 'title'>[]): string {
+  return modules.map(({ title }) => title).join(', ');
+}
