@@ -1,19 +1,16 @@
-import { formatGrade } from '@cavalletto/domain/study-plan/grade';
 import { getModuleState } from '@cavalletto/domain/study-plan/moduleState';
 import type { PlanEntry } from '@cavalletto/domain/study-plan/plan';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocale } from '../../contexts/LocaleContext';
 import { Badge } from '../ui/Badge';
+import { GradeBadge } from './GradeBadge';
 
 /** A pass shows its grade. The state `not_enrolled` has no badge: its row has a caption instead. */
 export function ModuleStateBadge({ entry }: { entry: PlanEntry }): ReactNode {
   const { t } = useTranslation();
-  const locale = useLocale();
-  const grade = entry.enrolment?.grade ?? null;
   switch (getModuleState(entry)) {
     case 'passed':
-      return <Badge tone="success" icon="checkmark" label={formatGrade(grade, locale)} />;
+      return <GradeBadge grade={entry.enrolment?.grade ?? null} />;
     case 'in_progress':
       return <Badge tone="primary" label={t('studyPlan.states.in_progress')} />;
     case 'locked':

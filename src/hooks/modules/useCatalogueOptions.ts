@@ -11,10 +11,10 @@ function compareLabels(first: Option<string>, second: Option<string>): number {
   return compareText(first.label, second.label);
 }
 
-export function useModuleOptions(selectedId?: string): CatalogueOptions {
+export function useModuleOptions(...selectedIds: (string | undefined)[]): CatalogueOptions {
   const { t } = useTranslation();
   return useLiveQuery(queryCatalogue('modules'))
-    .data?.filter(({ id, isArchived }) => !isArchived || id === selectedId)
+    .data?.filter(({ id, isArchived }) => !isArchived || selectedIds.includes(id))
     .map(({ id, title, code, year }) => ({
       value: id,
       label: title,

@@ -1,3 +1,7 @@
+import { CatalogueScreen } from '../../screens/modules/CatalogueScreen';
+import { ModuleFormScreen } from '../../screens/modules/ModuleFormScreen';
+import { ProgrammeFormScreen } from '../../screens/modules/ProgrammeFormScreen';
+import { RoomFormScreen } from '../../screens/modules/RoomFormScreen';
 import type { AreaRoutes } from '../types';
 
 export type ModulesParams = {
@@ -7,4 +11,11 @@ export type ModulesParams = {
   ProgrammeForm: { programmeId: string } | undefined;
 };
 
-export const modulesRoutes: AreaRoutes = { tabs: [], stack: [] };
+export const modulesRoutes: AreaRoutes = {
+  tabs: [{ name: 'Modules', roles: ['staff'], component: CatalogueScreen }],
+  stack: [
+    { name: 'ModuleForm', roles: ['staff'], component: ModuleFormScreen },
+    { name: 'RoomForm', roles: ['staff'], component: RoomFormScreen },
+    { name: 'ProgrammeForm', roles: ['staff'], component: ProgrammeFormScreen },
+  ],
+};

@@ -1,10 +1,11 @@
 import type { Collections } from '@cavalletto/domain/collections';
+import type { CatalogueCollection } from '@cavalletto/domain/modules/types';
 import type { Profile } from '@cavalletto/domain/people/types';
 import { where } from 'firebase/firestore';
 import { createListQuery, type LiveQuery } from '../firebase/liveQuery';
 
 /** Every module, room or programme, archived ones included. Only the office's screens read these. */
-export function queryCatalogue<Name extends 'modules' | 'rooms' | 'programmes'>(
+export function queryCatalogue<Name extends CatalogueCollection>(
   name: Name,
 ): LiveQuery<Collections[Name][]> {
   return createListQuery(name, { key: ['all'], persistence: 'never', constraints: [] });
