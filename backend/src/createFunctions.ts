@@ -29,7 +29,9 @@ export function createFunctions(dependencies: Dependencies): Record<string, unkn
   setGlobalOptions({ region: FUNCTIONS_REGION, memory: '512MiB' });
   return {
     ...mapValues(callableContracts, (_contract, name) =>
-      onCall((request) => handleCall(name, request.auth?.uid, request.data)),
+      onCall((request) =>
+        handleCall(name, request.auth?.uid, request.data, request.auth?.token.academyEmail),
+      ),
     ),
     ...mapValues(scheduledJobs, ({ schedule, handler }) =>
       onSchedule(
