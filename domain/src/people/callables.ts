@@ -15,12 +15,21 @@ import { peopleMessages } from './messages';
 import { profileFieldsSchema } from './profileSchema';
 
 // These limits keep one request well inside its timeout. The app splits a larger selection.
-export const MAX_BATCH_PROFILE_COUNT = 200;
+export const MAX_BATCH_PROFILE_COUNT = 100;
 export const MAX_BATCH_ENROLMENT_COUNT = 1000;
 
 const profileIdsSchema = z.array(idSchema).min(1).max(MAX_BATCH_PROFILE_COUNT).overwrite(uniq);
 
 export const academicYearSchema = z.number().int().min(2000).max(2098);
+
+/** A selection of any size, which `splitEnrolmentSelection` turns into `enrolStudents` requests. */
+export const enrolmentSelectionSchema = z.object({
+  studentIds: z.array(idSchema).min(1),
+  moduleIds: z.array(idSchema).min(1).overwrite(uniq),
+  academicYear: academicYearSchema,
+});
+
+export type EnrolmentSelection = z.output<typeof enrolmentSelectionSchema>;
 
 const enrolmentOutput = z.object({ enrolmentId: idSchema });
 
@@ -54,24 +63,18 @@ export const peopleCallables = {
   },
   enrolStudents: {
     roles: ['staff'],
-    input: z
-      .object({
-        studentIds: profileIdsSchema,
-        moduleIds: z.array(idSchema).min(1).overwrite(uniq),
-        academicYear: academicYearSchema,
-      })
-      .refine(
-        ({ studentIds, moduleIds }) =>
-          studentIds.length * moduleIds.length <= MAX_BATCH_ENROLMENT_COUNT,
-        createFieldIssue(
-          'moduleIds',
-          mapLocales((locale) =>
-            peopleMessages[locale].tooManyEnrolments(
-              MAX_BATCH_ENROLMENT_COUNT.toLocaleString(locale),
-            ),
+    input: enrolmentSelectionSchema.extend({ studentIds: profileIdsSchema }).refine(
+      ({ studentIds, moduleIds }) =>
+        studentIds.length * moduleIds.length <= MAX_BATCH_ENROLMENT_COUNT,
+      createFieldIssue(
+        'moduleIds',
+        mapLocales((locale) =>
+          peopleMessages[locale].tooManyEnrolments(
+            MAX_BATCH_ENROLMENT_COUNT.toLocaleString(locale),
           ),
         ),
       ),
+    ),
     output: z.object({ createdCount: z.number(), existingCount: z.number() }),
   },
   previewCohort: {

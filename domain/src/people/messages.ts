@@ -20,7 +20,7 @@ const it: typeof en = {
   yearRequired: 'Scegli l’anno di corso.',
   emailTaken: (fullName) => `Questo indirizzo email è già di ${fullName}.`,
   studentNumberTaken: (fullName) => `Questa matricola è già di ${fullName}.`,
-  programmeArchived: (name) => `${name} è in archivio. Scegli un altro corso di studi.`,
+  programmeArchived: (name) => `${name} è in archivio. Scegli un altro corso di studio.`,
   lastStaff: 'Serve almeno un account di segreteria attivo. Aggiungine prima un altro.',
   notActiveStudent: (fullName) => `${fullName} non ha un account studente attivo.`,
   moduleArchived: (title) => `Il corso ${title} è in archivio e non accetta iscrizioni.`,

@@ -1,0 +1,153 @@
+const en = {
+  record: {
+    plan: 'Plan',
+    attendance: 'Attendance',
+    bookings: 'Bookings',
+    teaches: 'Teaches',
+    substitute: 'Substitute',
+    lessonCount_zero: 'No lessons held yet',
+    lessonCount_one: '{{presentCount}} of {{count}} lesson',
+    lessonCount_other: '{{presentCount}} of {{count}} lessons',
+    noPlan: {
+      title: 'No modules yet',
+      message: 'Enrol this student to fill their calendar and study plan.',
+    },
+    noAttendance: {
+      title: 'No modules in progress',
+      message: 'Attendance appears here after an enrolment.',
+    },
+    noBookings: {
+      title: 'No bookings yet',
+      message: 'The exams that this student books appear here.',
+    },
+    noTeaching: { title: 'No modules yet', message: 'Choose this teacher in a module’s form.' },
+  },
+  enrolment: {
+    manage: 'Enrolment',
+    enrol: 'Enrol in this module',
+    notEnrolled: 'Not enrolled yet',
+    notEnrolledMessage: 'Not enrolled yet. The student cannot see these lessons or book this exam.',
+    locked: 'To book this exam, the student must first pass {{titles}}.',
+    passedAtExam: 'Passed at the exam session of {{date}}.',
+    passedByOffice: 'Passed on {{date}}, recorded by the office.',
+    openRoster: 'Open the roster',
+    openRosterDescription: 'To see or correct the outcome',
+    cancelsBooking: 'The student’s booking for this exam will be cancelled, and they will be told.',
+    endsWait: 'The student will leave the waiting list for this exam.',
+  },
+  period: {
+    title: 'Attendance period',
+    message:
+      'Only lessons in this period count for attendance and appear in the student’s calendar. Change it for a late enrolment or a repeat.',
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    done: 'Attendance period saved',
+  },
+  pass: {
+    action: 'Mark as passed',
+    description: 'Without an exam session',
+    correct: 'Correct the pass',
+    correctDescription: 'Change the grade or the date',
+    date: 'Passed on',
+    consequence_one: '{{module}} becomes passed and adds {{count}} credit.',
+    consequence_other: '{{module}} becomes passed and adds {{count}} credits.',
+    confirm: 'Save pass',
+    confirmCorrection: 'Save correction',
+    done: 'Marked as passed',
+    corrected: 'Pass corrected',
+  },
+  undoPass: {
+    action: 'Undo the pass',
+    title: 'Undo this pass?',
+    message: '{{module}} returns to in progress, and {{name}} loses its grade and credits.',
+    confirm: 'Undo pass',
+    done: 'Pass undone',
+  },
+  removal: {
+    action: 'Remove enrolment',
+    title: 'Remove this enrolment?',
+    message: '{{name}} will no longer see the lessons and notices of {{module}}, or book its exam.',
+    confirm: 'Remove',
+    done: 'Enrolment removed',
+  },
+};
+
+const it: typeof en = {
+  record: {
+    plan: 'Piano',
+    attendance: 'Frequenza',
+    bookings: 'Appelli',
+    teaches: 'Insegna',
+    substitute: 'Supplenza',
+    lessonCount_zero: 'Nessuna lezione svolta',
+    lessonCount_one: '{{presentCount}} su {{count}} lezione',
+    lessonCount_other: '{{presentCount}} su {{count}} lezioni',
+    noPlan: {
+      title: 'Ancora nessun corso',
+      message: 'Con le iscrizioni si riempiono orario e piano di studi.',
+    },
+    noAttendance: {
+      title: 'Nessun corso da seguire',
+      message: 'La frequenza compare qui dopo un’iscrizione.',
+    },
+    noBookings: {
+      title: 'Nessuna prenotazione',
+      message: 'Qui compariranno gli appelli che prenota.',
+    },
+    noTeaching: {
+      title: 'Ancora nessun corso',
+      message: 'Il docente si assegna dalla scheda del corso.',
+    },
+  },
+  enrolment: {
+    manage: 'Iscrizione',
+    enrol: 'Iscrivi a questo corso',
+    notEnrolled: 'Senza iscrizione',
+    notEnrolledMessage: 'Senza iscrizione non vede queste lezioni e non può prenotare l’esame.',
+    locked: 'Per prenotare l’esame deve prima superare {{titles}}.',
+    passedAtExam: 'Superato all’appello in data {{date}}.',
+    passedByOffice: 'Superato in data {{date}}, registrato dalla segreteria.',
+    openRoster: 'Apri l’appello',
+    openRosterDescription: 'Per vedere o correggere l’esito',
+    cancelsBooking: 'La sua prenotazione a questo esame sarà annullata e riceverà un avviso.',
+    endsWait: 'Uscirà dalla lista d’attesa di questo esame.',
+  },
+  period: {
+    title: 'Periodo di frequenza',
+    message:
+      'Solo le lezioni di questo periodo contano per la frequenza e compaiono nel suo orario. Modificalo per un’iscrizione tardiva o un corso ripetuto.',
+    firstDay: 'Primo giorno',
+    lastDay: 'Ultimo giorno',
+    done: 'Periodo di frequenza salvato',
+  },
+  pass: {
+    action: 'Segna come superato',
+    description: 'Convalida senza appello',
+    correct: 'Correggi la convalida',
+    correctDescription: 'Cambia il voto o la data',
+    date: 'Data di superamento',
+    consequence_one: 'Il corso {{module}} risulterà superato e darà {{count}} credito.',
+    consequence_other: 'Il corso {{module}} risulterà superato e darà {{count}} crediti.',
+    confirm: 'Registra',
+    confirmCorrection: 'Salva la correzione',
+    done: 'Corso segnato come superato',
+    corrected: 'Convalida corretta',
+  },
+  undoPass: {
+    action: 'Revoca la convalida',
+    title: 'Revocare la convalida?',
+    message: '{{module}} torna in corso e {{name}} ne perde voto e crediti.',
+    confirm: 'Revoca',
+    done: 'Convalida revocata',
+  },
+  removal: {
+    action: 'Rimuovi l’iscrizione',
+    title: 'Rimuovere l’iscrizione?',
+    message:
+      '{{name}} non vedrà più lezioni e avvisi di {{module}} e non potrà prenotarne l’esame.',
+    confirm: 'Rimuovi',
+    done: 'Iscrizione rimossa',
+  },
+};
+
+export const peopleRecords = { en, it };
