@@ -1,25 +1,20 @@
 import { buildDeepLink } from '@cavalletto/domain/common/deepLinks';
-import { formatDate } from '@cavalletto/domain/common/formatDate';
 import { HOUR_MS, MINUTE_MS } from '@cavalletto/domain/common/time';
-import { buildSystemNotice, getAudienceKey } from '@cavalletto/domain/notices/systemNotice';
-import type { Notice, NoticeAudience } from '@cavalletto/domain/notices/types';
-import { getRelativeTime, getRelativeWorkingTime } from './getRelativeTime';
+import { buildBookingNotice, describeConfirmation } from '@cavalletto/domain/exams/examNotices';
+import type { Module, Room } from '@cavalletto/domain/modules/types';
+import { ALL_NOTICES_ID, buildNoticeRead } from '@cavalletto/domain/notices/reads';
+import { buildSystemNotice } from '@cavalletto/domain/notices/systemNotice';
+import type { Notice, NoticeRead } from '@cavalletto/domain/notices/types';
+import { createAuthoredNotices } from './authoredNotices';
+import type { DemoExam } from './exams';
+import { getRelativeTime } from './getRelativeTime';
 import { getLessonId } from './lessons';
-import { STAFF_ID } from './people';
+import { FEATURED_STUDENT_ID, STAFF_ID } from './people';
 
-type AuthoredFields = Pick<Notice, 'id' | 'category' | 'title' | 'body' | 'createdAt'> &
-  Partial<NoticeAudience & Pick<Notice, 'authorId'>>;
-
-function createAuthoredNotice(fields: AuthoredFields): Notice {
-  const notice = { authorId: STAFF_ID, audience: 'all' as const, audienceValue: null, ...fields };
-  return {
-    ...notice,
-    audienceKey: getAudienceKey(notice),
-    pushCategory: notice.category,
-    translations: null,
-    deepLink: null,
-    examEvent: null,
-  };
+interface ExamRecords {
+  exams: DemoExam[];
+  modules: Module[];
+  rooms: Room[];
 }
 
 function createTimetableNotices(now: number): Notice[] {
@@ -54,52 +49,41 @@ function createTimetableNotices(now: number): Notice[] {
   );
 }
 
-export function createNotices(now: number): Notice[] {
-  const showDate = formatDate(getRelativeWorkingTime(now, 21, '18:00'), 'longDate', 'it');
-  const authoredNotices: AuthoredFields[] = [
-    {
-      id: 'canvas',
-      authorId: 'elena-conti',
-      audience: 'module',
-      audienceValue: 'PIT2',
-      category: 'course',
-      title: 'Portate una tela preparata 50 × 70',
-      body: 'Iniziamo lo studio dal vero a olio. I cavalletti si assegnano all’ingresso.',
-      createdAt: getRelativeTime(now, -1, '17:20'),
-    },
-    {
-      id: 'student-show',
-      category: 'event',
-      title: 'Mostra degli studenti: inaugurazione',
-      body: `Vi aspettiamo ${showDate} alle 18:00 nel chiostro. Gli ospiti sono benvenuti.`,
-      createdAt: getRelativeTime(now, -1, '11:05'),
-    },
-    {
-      id: 'office-hours',
-      category: 'office',
-      title: 'Nuovi orari della segreteria',
-      body: 'Lo sportello è aperto dal lunedì al giovedì, dalle 9:30 alle 12:30. Il venerdì si riceve su appuntamento.',
-      createdAt: getRelativeTime(now, -3, '09:30'),
-    },
-    {
-      id: 'erasmus',
-      audience: 'year',
-      audienceValue: '2',
-      category: 'deadline',
-      title: 'Bando Erasmus+: ultime due settimane',
-      body: 'Consegnate domanda e portfolio in segreteria. Sono disponibili dodici borse per il prossimo anno.',
-      createdAt: getRelativeTime(now, -5, '10:15'),
-    },
-    {
-      id: 'zinc-plates',
-      authorId: 'irene-fabbri',
-      audience: 'module',
-      audienceValue: 'INC',
-      category: 'course',
-      title: 'Le lastre di zinco sono arrivate',
-      body: 'Ritiratele in Stamperia prima della lezione. Servono guanti e grembiule.',
-      createdAt: getRelativeTime(now, -8, '15:40'),
-    },
+/** Returns the confirmation of each booking of the featured student. */
+function createBookingNotices({ exams, modules, rooms }: ExamRecords): Notice[] {
+  return exams.flatMap(({ session, bookings }) => {
+    const booking = bookings.find(({ studentId }) => studentId === FEATURED_STUDENT_ID);
+    const module = modules.find(({ id }) => id === session.moduleId);
+    const room = rooms.find(({ id }) => id === session.roomId);
+    if (!booking || !module || !room) return [];
+
+    const exam = { session, module, room };
+    const notice = buildBookingNotice(
+      { id: `booked-${booking.id}`, booking, exam, isCancelled: false, now: booking.createdAt },
+      (locale) => describeConfirmation(exam, locale),
+    );
+    // Without `examEvent`, seeding sends no email.
+    return { ...notice, examEvent: null };
+  });
+}
+
+export function createNotices(examRecords: ExamRecords, now: number): Notice[] {
+  return [
+    ...createTimetableNotices(now),
+    ...createBookingNotices(examRecords),
+    ...createAuthoredNotices(now),
   ];
-  return [...createTimetableNotices(now), ...authoredNotices.map(createAuthoredNotice)];
+}
+
+/** Leaves each featured login only its latest notices to read. */
+export function createNoticeReads(now: number): NoticeRead[] {
+  const dayOffsetsByProfileId = {
+    [FEATURED_STUDENT_ID]: -1,
+    'marco-bellini': -4,
+    'elena-conti': -2,
+    [STAFF_ID]: -2,
+  };
+  return Object.entries(dayOffsetsByProfileId).map(([profileId, dayOffset]) =>
+    buildNoticeRead(profileId, ALL_NOTICES_ID, getRelativeTime(now, dayOffset, '19:00')),
+  );
 }

@@ -3,12 +3,13 @@ import { createModules, createProgramme, createRooms } from './catalogue';
 import { createEnrolments } from './enrolments';
 import { applyBookings, createExams } from './exams';
 import { createLessons } from './lessons';
-import { createNotices } from './notices';
+import { createNoticeReads, createNotices } from './notices';
 import { createStaffProfile, createStudents, createTeachers } from './people';
 import { type RecordSet, writeRecords } from './writeRecords';
 
 export function createDemoAcademy(now: number): RecordSet {
   const modules = createModules(now);
+  const rooms = createRooms(now);
   const students = createStudents(now);
   const lessons = modules.flatMap((module) => createLessons(module, now));
   const initialEnrolments = students.flatMap((student) => createEnrolments(student, modules, now));
@@ -32,7 +33,7 @@ export function createDemoAcademy(now: number): RecordSet {
       moduleIds: listModuleIds(profile.id),
     })),
     programmes: [createProgramme(modules, now)],
-    rooms: createRooms(now),
+    rooms,
     modules,
     enrolments,
     lessons,
@@ -40,7 +41,8 @@ export function createDemoAcademy(now: number): RecordSet {
     examSessions: exams.map(({ session }) => session),
     seatAvailability: exams.map(({ availability }) => availability),
     bookings: exams.flatMap(({ bookings }) => bookings),
-    notices: createNotices(now),
+    notices: createNotices({ exams, modules, rooms }, now),
+    noticeReads: createNoticeReads(now),
   };
 }
 

@@ -11,8 +11,9 @@ export function pressButton(name: Name) {
   return pressControl('button', name);
 }
 
-export function openTab(name: string) {
-  return pressControl('tab', name);
+/** A tab with a badge has a longer name, such as "Notices, 2 unread". */
+export function openTab(label: string) {
+  return pressControl('tab', new RegExp(`^${label}(,|$)`));
 }
 
 export async function typeText(label: Name, text: string) {
