@@ -18,7 +18,7 @@ function createDrafts(now: number): DemoDraft[] {
       audience: 'module',
       audienceValue: 'PIT2',
       category: 'course',
-      title: 'Portate una tela preparata 50 × 70',
+      title: 'Portate una tela 50 × 70 preparata',
       body: 'Iniziamo lo studio dal vero a olio. I cavalletti si assegnano all’ingresso.\n\nServono anche:\n– terra d’ombra, ocra gialla e bianco di titanio\n– tre pennelli piatti di setola\n– stracci e un barattolo con coperchio',
       createdAt: getRelativeTime(now, -1, '17:20'),
     },

@@ -98,7 +98,9 @@ const useStyles = createStylesHook((colors) =>
     badge: {
       position: 'absolute',
       top: -3,
-      right: 2,
+      right: 11,
+      // Centres the badge on the icon's corner, whatever its width is.
+      transform: [{ translateX: '50%' }],
       minWidth: 18,
       alignItems: 'center',
       paddingHorizontal: spacing.xs,

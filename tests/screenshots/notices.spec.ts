@@ -13,6 +13,9 @@ test('notices of a student', async ({ context, page, preview, t }) => {
   await preview.captureScreen('notices-feed');
   await preview.pressButton(new RegExp(`^${t('notices.unread')}, Anatomia`));
   await preview.captureScreen('notices-detail-lesson');
+  await preview.pressButton(t('notices.detail.links.LessonDetail'));
+  await preview.waitForText('Davide Marino');
+  await preview.pressButton(t('common.back'));
   await preview.pressButton(t('common.back'));
   await preview.pressButton(t('notices.categories.deadline'));
   await preview.waitForText('Seconda rata');
@@ -33,6 +36,11 @@ test('notices of a student', async ({ context, page, preview, t }) => {
     page.getByRole('tab', { name: t('common.tabs.Notices'), exact: true }),
   ).toBeVisible();
   await preview.captureScreen('notices-all-read');
+
+  await context.setOffline(false);
+  await page.goto('/?notifications=undetermined');
+  await preview.openTab('Notices');
+  await preview.captureScreen('notices-permission-prompt');
 });
 
 test('notices of a teacher', async ({ page, preview, t }) => {

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatDate } from '../../hooks/common/useFormatDate';
 import { useNow } from '../../hooks/common/useNow';
 import type { NoticeFeed } from '../../hooks/notices/useNoticeFeed';
+import { NotificationPrompt } from '../settings/NotificationPrompt';
 import { Chip, ChipBar } from '../ui/ChipBar';
 import { ScreenList } from '../ui/ScreenList';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -39,17 +40,20 @@ export function NoticeList({ feed }: { feed: NoticeFeed }): ReactNode {
     <ScreenList
       header={
         filter.source === 'received' && (
-          <ChipBar>
-            <Chip
-              label={t('notices.allCategories')}
-              isSelected={filter.category === null}
-              onPress={() => selectFilter({ ...filter, category: null })}
-            />
-            <CategoryChips
-              value={filter.category}
-              onChange={(category) => selectFilter({ ...filter, category })}
-            />
-          </ChipBar>
+          <>
+            <NotificationPrompt />
+            <ChipBar>
+              <Chip
+                label={t('notices.allCategories')}
+                isSelected={filter.category === null}
+                onPress={() => selectFilter({ ...filter, category: null })}
+              />
+              <CategoryChips
+                value={filter.category}
+                onChange={(category) => selectFilter({ ...filter, category })}
+              />
+            </ChipBar>
+          </>
         )
       }
       sections={Object.entries(noticesByDateKey).map(([dateKey, notices]) => ({

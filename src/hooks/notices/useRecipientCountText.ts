@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { callFunction } from '../../services/firebase/callFunction';
 
-/** Returns the sentence that states how many people `target` reaches, or undefined when offline. */
+/** States how many people `target` reaches. Undefined offline, and while `target` is incomplete. */
 export function useRecipientCountText(
   target: CallableRequest<'countNoticeRecipients'>,
 ): string | undefined {
@@ -22,9 +22,8 @@ export function useRecipientCountText(
     gcTime: 0,
   });
 
-  if (!isComplete) return t('notices.composer.chooseAudience');
   if (result?.ok) return t('notices.composer.recipientCount', { count: result.recipientCount });
   if (result) return result.message;
-  if (isPaused) return undefined;
+  if (!isComplete || isPaused) return undefined;
   return t(isError ? 'notices.composer.countFailed' : 'notices.composer.counting');
 }

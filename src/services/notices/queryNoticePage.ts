@@ -82,7 +82,9 @@ export function queryNoticePage(
 
       function subscribeToReads(notices: Notice[]): void {
         const unsubscribeFromPreviousReads = unsubscribeFromReads;
-        const noticeIds = notices.map(({ id }) => id);
+        const noticeIds = notices
+          .filter(({ authorId }) => authorId !== profile.id)
+          .map(({ id }) => id);
         unsubscribeFromReads = subscribeToLists(
           firestore,
           queryNoticeReads(profile.id, noticeIds),
