@@ -1,10 +1,16 @@
 const resolveWithWorklets = require('react-native-worklets/jest/resolver');
 
-// These need their Node builds: the React Native build of Firestore needs XMLHttpRequest, and the
-// others run the test's own server-side code.
-const NODE_BUILD_PATTERN = /^(@?firebase\/(firestore|util)|firebase-admin|uuid$)/;
+const BUILD_OVERRIDES = [
+  // Firestore's React Native build needs XMLHttpRequest. Its browser build speaks the same
+  // WebChannel protocol through fetch; its Node build uses gRPC, whose streams the emulator corrupts.
+  { pattern: /^@?firebase\/firestore/, condition: 'browser' },
+  // The fixtures run server-side code.
+  { pattern: /^(firebase-admin|uuid$)/, condition: 'node' },
+];
 
-module.exports = (request, options) =>
-  NODE_BUILD_PATTERN.test(request)
-    ? options.defaultResolver(request, { ...options, conditions: ['node', 'require', 'default'] })
-    : resolveWithWorklets(request, options);
+module.exports = (request, options) => {
+  const override = BUILD_OVERRIDES.find(({ pattern }) => pattern.test(request));
+  if (!override) return resolveWithWorklets(request, options);
+  const conditions = [override.condition, 'require', 'default'];
+  return options.defaultResolver(request, { ...options, conditions });
+};

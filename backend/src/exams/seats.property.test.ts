@@ -2,8 +2,22 @@ import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { clearDatabase } from '../../../dev/server/clearDatabase';
-import { bookExam, callAs, cancelBooking, joinWaitlist, leaveWaitlist, moveBooking } from '../../../tests/support/callAs';
-import { createBooking, createEnrolledStudent, createExamSession, createModule, createStaff, listRecords } from '../../../tests/support/fixtures';
+import {
+  bookExam,
+  callAs,
+  cancelBooking,
+  joinWaitlist,
+  leaveWaitlist,
+  moveBooking,
+} from '../../../tests/support/callAs';
+import {
+  createBooking,
+  createEnrolledStudent,
+  createExamSession,
+  createModule,
+  createStaff,
+  listRecords,
+} from '../../../tests/support/fixtures';
 import { getSeatAssignments } from '../common/database';
 import { queryRecords, requireRecord } from '../common/records';
 
@@ -17,7 +31,10 @@ const OPERATIONS = {
   join: ({ student, session }) => joinWaitlist(student, session),
   leave: ({ student, session }) => leaveWaitlist(student, session),
   cancel: async ({ student, session }) => {
-    const { activeBookingId } = await requireRecord('enrolments', `${student.id}_${session.moduleId}`);
+    const { activeBookingId } = await requireRecord(
+      'enrolments',
+      `${student.id}_${session.moduleId}`,
+    );
     if (activeBookingId) await cancelBooking(student, { id: activeBookingId });
   },
   changeSeats: async ({ staff, session, seats }) => {
@@ -34,7 +51,10 @@ const operationArbitrary = fc.record({
 });
 
 /** The operations of a round run concurrently, and the rounds run one after another. */
-const roundsArbitrary = fc.array(fc.array(operationArbitrary, { minLength: 6, maxLength: 10 }), { minLength: 3, maxLength: 3 });
+const roundsArbitrary = fc.array(fc.array(operationArbitrary, { minLength: 6, maxLength: 10 }), {
+  minLength: 3,
+  maxLength: 3,
+});
 
 /** The first exam session is full with two students waiting; the second has one free seat. */
 async function createContestedExams() {
@@ -55,13 +75,21 @@ async function expectConsistentSession(sessionId) {
   const { seats } = await requireRecord('examSessions', sessionId);
   const availability = await requireRecord('seatAvailability', sessionId);
   const assignments = await queryRecords(getSeatAssignments(sessionId));
-  const bookings = (await listRecords('bookings')).filter((booking) => booking.sessionId === sessionId && booking.status === 'booked');
-  const entries = (await listRecords('waitlistEntries')).filter((entry) => entry.sessionId === sessionId);
+  const bookings = (await listRecords('bookings')).filter(
+    (booking) => booking.sessionId === sessionId && booking.status === 'booked',
+  );
+  const entries = (await listRecords('waitlistEntries')).filter(
+    (entry) => entry.sessionId === sessionId,
+  );
 
   expect(bookings.length).toBeLessThanOrEqual(seats);
   expect(bookings.filter(({ seatNumber }) => seatNumber > seats)).toEqual([]);
-  expect(listSorted(assignments, ({ id, bookingId }) => `${id}/${bookingId}`)).toEqual(listSorted(bookings, ({ seatNumber, id }) => `${seatNumber}/${id}`));
-  expect(availability.takenSeatNumbers.sort()).toEqual(listSorted(bookings, ({ seatNumber }) => seatNumber));
+  expect(listSorted(assignments, ({ id, bookingId }) => `${id}/${bookingId}`)).toEqual(
+    listSorted(bookings, ({ seatNumber, id }) => `${seatNumber}/${id}`),
+  );
+  expect(availability.takenSeatNumbers.sort()).toEqual(
+    listSorted(bookings, ({ seatNumber }) => seatNumber),
+  );
   expect(availability.activeBookingCount).toBe(bookings.length);
   expect(availability.waitlistEntryIds.sort()).toEqual(listSorted(entries, ({ id }) => id));
   // Every student is eligible, so a free seat and a waiting student exclude each other.
@@ -71,29 +99,49 @@ async function expectConsistentSession(sessionId) {
 async function expectConsistentEnrolments() {
   const bookings = (await listRecords('bookings')).filter(({ status }) => status === 'booked');
   const entries = await listRecords('waitlistEntries');
-  for (const { studentId, activeBookingId, activeWaitlistEntryId } of await listRecords('enrolments')) {
-    const ownIds = [...bookings, ...entries].filter((record) => record.studentId === studentId).map(({ id }) => id);
+  for (const { studentId, activeBookingId, activeWaitlistEntryId } of await listRecords(
+    'enrolments',
+  )) {
+    const ownIds = [...bookings, ...entries]
+      .filter((record) => record.studentId === studentId)
+      .map(({ id }) => id);
 
     expect(ownIds.length).toBeLessThanOrEqual(1);
     expect([activeBookingId, activeWaitlistEntryId].filter(Boolean)).toEqual(ownIds);
   }
 }
 
-it('keeps seats, bookings and waiting lists consistent under concurrent operations', { timeout: RUN_COUNT * 120_000 }, async () => {
-  const property = fc.asyncProperty(roundsArbitrary, async (rounds) => {
-    await clearDatabase(process.env.GCLOUD_PROJECT);
-    const { sessions, students, staff } = await createContestedExams();
+it(
+  'keeps seats, bookings and waiting lists consistent under concurrent operations',
+  { timeout: RUN_COUNT * 120_000 },
+  async () => {
+    const property = fc.asyncProperty(roundsArbitrary, async (rounds) => {
+      await clearDatabase(process.env.GCLOUD_PROJECT);
+      const { sessions, students, staff } = await createContestedExams();
 
-    for (const operations of rounds) {
-      await Promise.all(
-        operations.map(({ name, studentIndex, sessionIndex, seats }) => OPERATIONS[name]({ student: students[studentIndex], session: sessions[sessionIndex], staff, seats })),
-      );
+      for (const operations of rounds) {
+        await Promise.all(
+          operations.map(({ name, studentIndex, sessionIndex, seats }) =>
+            OPERATIONS[name]({
+              student: students[studentIndex],
+              session: sessions[sessionIndex],
+              staff,
+              seats,
+            }),
+          ),
+        );
 
-      for (const { id } of sessions) await expectConsistentSession(id);
-      await expectConsistentEnrolments();
-    }
-  });
+        for (const { id } of sessions) await expectConsistentSession(id);
+        await expectConsistentEnrolments();
+      }
+    });
 
-  // A race does not repeat on demand, so shrinking would only discard the failing case.
-  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, unbiased: true, endOnFailure: true });
-});
+    // A race does not repeat on demand, so shrinking would only discard the failing case.
+    await fc.assert(property, {
+      seed: SEED,
+      numRuns: RUN_COUNT,
+      unbiased: true,
+      endOnFailure: true,
+    });
+  },
+);
