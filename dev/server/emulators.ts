@@ -40,6 +40,7 @@ async function watchFunctions(): Promise<void> {
   const build = await context(
     getFunctionsBuildOptions(FUNCTIONS_ENTRY_POINT, 'dev/functions/lib/index.js'),
   );
+  addCleanup(() => build.dispose());
   await build.rebuild();
   await build.watch();
 }
