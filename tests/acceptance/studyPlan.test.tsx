@@ -46,14 +46,15 @@ it('updates the credits and the state when a prerequisite is passed', async () =
   expect(screen.getByRole('button', { name: /^Pittura 2, In progress/ })).toBeOnTheScreen();
 });
 
-it('collapses a completed year until it is pressed', async () => {
+it('shows only the missing modules of a past year until it is expanded', async () => {
   const { prerequisite, student } = await createLockedModule();
   await createEnrolment(student, prerequisite, buildPassFields(31, 8));
+  await createEnrolment(student, await createModule({ title: 'Disegno', year: 1, credits: 6 }));
   await openStudyPlan(student);
-  await screen.findByText('Pittura 2');
+  await screen.findByText('Disegno');
   expect(screen.queryByText('30 e lode')).toBeNull();
 
-  await pressButton('Year 1, 8 of 8 credits');
+  await pressButton('Year 1, 8 of 14 credits');
 
   expect(await screen.findByText('30 e lode')).toBeOnTheScreen();
 });

@@ -6,8 +6,8 @@ test('study plan', async ({ context, preview, t }) => {
   await preview.signIn('Giulia Ferri');
   await preview.openTab('StudyPlan');
   await preview.captureScreen('study-plan');
-  await preview.scrollDown(760);
-  await preview.captureScreen('study-plan-current-year');
+  await preview.scrollDown(1000);
+  await preview.captureScreen('study-plan-next-year');
 
   await preview.pressButton(/^Pittura 2/);
   await preview.captureScreen('study-plan-module-in-progress');

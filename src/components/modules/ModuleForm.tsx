@@ -1,7 +1,5 @@
-import { MAX_COURSE_YEAR } from '@cavalletto/domain/common/limits';
 import { moduleCallables } from '@cavalletto/domain/modules/callables';
 import type { Module } from '@cavalletto/domain/modules/types';
-import { range } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -9,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../contexts/ToastContext';
 import { useCallable } from '../../hooks/common/useCallable';
 import { useSubmitForm } from '../../hooks/common/useSubmitForm';
+import { useYearOptions } from '../../hooks/people/useYearOptions';
 import { FieldRow } from '../ui/form/FieldRow';
 import { FormScreen } from '../ui/form/FormScreen';
 import { SegmentedField } from '../ui/form/SegmentedField';
@@ -33,6 +32,7 @@ const NEW_MODULE_VALUES = {
 export function ModuleForm({ module }: { module: Module | null }): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
+  const yearOptions = useYearOptions();
   const form = useSubmitForm({
     schema: moduleCallables.saveModule.input,
     defaultValues: module
@@ -67,10 +67,7 @@ export function ModuleForm({ module }: { module: Module | null }): ReactNode {
           control={control}
           name="year"
           label={t('modules.fields.year')}
-          options={range(1, MAX_COURSE_YEAR + 1).map((year) => ({
-            value: year,
-            label: t('common.year', { year }),
-          }))}
+          options={yearOptions}
         />
       </FieldRow>
       <FieldRow>

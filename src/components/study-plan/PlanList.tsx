@@ -1,5 +1,5 @@
-import type { StudyPlan } from '@cavalletto/domain/study-plan/plan';
-import { groupPlanByYear, type PlanYear } from '@cavalletto/domain/study-plan/summary';
+import type { PlanEntry, StudyPlan } from '@cavalletto/domain/study-plan/plan';
+import { groupPlanByYear, isPassed, type PlanYear } from '@cavalletto/domain/study-plan/summary';
 import { useNavigation } from '@react-navigation/native';
 import { xor } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../ui/EmptyState';
 import { type ListSection, ScreenList } from '../ui/ScreenList';
 import { SectionHeader } from '../ui/SectionHeader';
-import { CompletedYearRow } from './CompletedYearRow';
+import { PastYearRow } from './PastYearRow';
 import { PlanEntryRow } from './PlanEntryRow';
 import { PlanSummaryCard } from './PlanSummaryCard';
 
@@ -21,7 +21,11 @@ interface PlanRow {
   content: ReactNode;
 }
 
-/** The plan by year. A completed year before `studentYear` is collapsed to one row. */
+function buildEntryRow(entry: PlanEntry): PlanRow {
+  return { key: entry.module.id, content: <PlanEntryRow entry={entry} /> };
+}
+
+/** The plan by year. A year before `studentYear` hides its passes until it is expanded. */
 export function PlanList({ plan, studentYear }: PlanListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -37,27 +41,29 @@ export function PlanList({ plan, studentYear }: PlanListProps): ReactNode {
     const key = String(year);
     const title = t('common.year', { year });
     const caption = t('studyPlan.yearCredits', { earnedCredits, totalCredits });
-    const entryRows = entries.map((entry) => ({
-      key: entry.module.id,
-      content: <PlanEntryRow entry={entry} />,
-    }));
-    if (!isComplete || year >= studentYear) {
-      return { key, header: <SectionHeader title={title} caption={caption} />, items: entryRows };
+    if (year >= studentYear || !entries.some(isPassed)) {
+      return {
+        key,
+        header: <SectionHeader title={title} caption={caption} />,
+        items: entries.map(buildEntryRow),
+      };
     }
 
     const isExpanded = expandedYears.includes(year);
     const yearRow = {
       key: 'year',
       content: (
-        <CompletedYearRow
+        <PastYearRow
           title={title}
           caption={caption}
+          isComplete={isComplete}
           isExpanded={isExpanded}
           onToggle={() => setExpandedYears(xor(expandedYears, [year]))}
         />
       ),
     };
-    return { key, items: isExpanded ? [yearRow, ...entryRows] : [yearRow] };
+    const visibleEntries = entries.filter((entry) => isExpanded || !isPassed(entry));
+    return { key, items: [yearRow, ...visibleEntries.map(buildEntryRow)] };
   }
 
   return (

@@ -1,4 +1,5 @@
 import { CatalogueScreen } from '../../screens/modules/CatalogueScreen';
+import { ModuleDetailScreen } from '../../screens/modules/ModuleDetailScreen';
 import { ModuleFormScreen } from '../../screens/modules/ModuleFormScreen';
 import { ProgrammeFormScreen } from '../../screens/modules/ProgrammeFormScreen';
 import { RoomFormScreen } from '../../screens/modules/RoomFormScreen';
@@ -14,6 +15,7 @@ export type ModulesParams = {
 export const modulesRoutes: AreaRoutes = {
   tabs: [{ name: 'Modules', roles: ['staff'], component: CatalogueScreen }],
   stack: [
+    { name: 'ModuleDetail', roles: ['staff'], component: ModuleDetailScreen },
     { name: 'ModuleForm', roles: ['staff'], component: ModuleFormScreen },
     { name: 'RoomForm', roles: ['staff'], component: RoomFormScreen },
     { name: 'ProgrammeForm', roles: ['staff'], component: ProgrammeFormScreen },

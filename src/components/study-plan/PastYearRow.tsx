@@ -7,23 +7,29 @@ import { Row } from '../ui/Row';
 import { StatusIcon } from '../ui/StatusIcon';
 import { Touchable } from '../ui/Touchable';
 
-interface CompletedYearRowProps {
+interface PastYearRowProps {
   title: string;
   caption: string;
+  isComplete: boolean;
   isExpanded: boolean;
   onToggle: () => void;
 }
 
-export function CompletedYearRow({
+export function PastYearRow({
   title,
   caption,
+  isComplete,
   isExpanded,
   onToggle,
-}: CompletedYearRowProps): ReactNode {
+}: PastYearRowProps): ReactNode {
   return (
     <Touchable aria-label={`${title}, ${caption}`} aria-expanded={isExpanded} onPress={onToggle}>
       <Row style={styles.row}>
-        <StatusIcon icon="checkmark" tone="success" />
+        {isComplete ? (
+          <StatusIcon icon="checkmark" tone="success" />
+        ) : (
+          <StatusIcon icon="hourglass-outline" tone="warning" />
+        )}
         <Row isJustified isWrapping gap="xs" style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="caption" color="textSecondary">
