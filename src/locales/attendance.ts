@@ -69,7 +69,8 @@ const en = {
   },
   register: {
     prompt: 'Enter the code',
-    hint: 'It is on your teacher’s screen, and changes every 60 seconds.',
+    hint: 'It is on your teacher’s screen.\nIt changes every 60 seconds.',
+    invalidHint: 'Type the code that is on the screen now.\nFive wrong codes block registration.',
     codeLabel: 'Six-digit code',
     confirm: 'Confirm',
     offline: 'You are offline. Go online, or ask your teacher to mark you present.',
@@ -234,7 +235,8 @@ const it: typeof en = {
   },
   register: {
     prompt: 'Inserisci il codice',
-    hint: 'Lo trovi sullo schermo del docente e cambia ogni 60 secondi.',
+    hint: 'Lo trovi sullo schermo del docente.\nCambia ogni 60 secondi.',
+    invalidHint: 'Digita il codice che vedi adesso.\nAl quinto errore scatta il blocco.',
     codeLabel: 'Codice di sei cifre',
     confirm: 'Conferma',
     offline: 'Sei offline. Torna online, o chiedi al docente di segnare la tua presenza.',

@@ -53,7 +53,7 @@ describe('forecastAttendance at a threshold of 80%', () => {
     );
   });
 
-  it('ignores lessons that end after booking closes', () => {
+  it('ignores lessons that start after booking closes', () => {
     const closingSession = { ...session, bookingClosesAt: NOW + 4 * DAY_MS };
 
     expect(forecastAttendance(buildHistory(12, 16, 10), enrolment, closingSession, NOW).kind).toBe(

@@ -68,7 +68,7 @@ function countMissableLessons(
     .length;
 }
 
-/** Only lessons that end by `bookingClosesAt` count, because attendance is checked at booking. */
+/** Only lessons that start before `bookingClosesAt` count: attendance is checked at booking. */
 export function forecastAttendance(
   history: AttendanceHistory,
   enrolment: Enrolment,
@@ -77,7 +77,7 @@ export function forecastAttendance(
 ): AttendanceForecast {
   const summary = summarizeAttendance(history, enrolment, now);
   const remainingCount = listRemainingLessons(history, enrolment, now).filter(
-    ({ endsAt }) => endsAt <= bookingClosesAt,
+    ({ startsAt }) => startsAt < bookingClosesAt,
   ).length;
 
   if (meetsThreshold(summary.percentage, minAttendancePct)) {

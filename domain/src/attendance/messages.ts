@@ -12,7 +12,8 @@ const en = {
   reasonRequired: 'Give the reason for the correction.',
   studentNotEnrolled: 'A student is no longer enrolled for this lesson. Nothing was changed.',
   notEnrolled: 'You are not enrolled for this lesson. Contact the office.',
-  closed: 'Attendance is not open for this lesson.',
+  closed:
+    'This lesson is not accepting codes. If you were there, ask your teacher to mark you present.',
   invalidCode: 'Invalid code',
   blocked: 'Too many wrong codes. Ask your teacher to mark you present.',
   markedAbsent: 'You were marked absent. Ask your teacher to correct it.',
@@ -28,7 +29,8 @@ const it: typeof en = {
   studentNotEnrolled:
     'Uno studente non è più iscritto per questa lezione. Non è stato modificato nulla.',
   notEnrolled: 'Non risulta la tua iscrizione per questa lezione. Contatta la segreteria.',
-  closed: 'Le presenze non sono aperte per questa lezione.',
+  closed:
+    'Questa lezione non accetta codici. Se c’eri, chiedi al docente di segnare la tua presenza.',
   invalidCode: 'Codice non valido',
   blocked: 'Troppi codici errati. Chiedi al docente di segnare la tua presenza.',
   markedAbsent: 'Sul registro risulti assente. Chiedi al docente di correggerlo.',

@@ -6,7 +6,7 @@ import { useModuleColor, useTheme } from '../../contexts/ThemeContext';
 
 /** The y coordinate of 100%. chart-kit's top padding is fixed, and `renderBar` is not told it. */
 const PLOT_TOP = 18;
-const MAX_BAR_WIDTH = 40;
+const MAX_BAR_WIDTH = 34;
 const THRESHOLD_OVERHANG = 3;
 
 interface AttendanceBarProps {

@@ -15,7 +15,7 @@ import { AttendanceChartRow, type ModuleSelection } from './AttendanceChartRow';
 const HORIZONTAL_PADDING = 4 * spacing.lg;
 const CODE_CHARACTER_WIDTH = 10;
 const MAX_CODE_WIDTH = 80;
-const ROW_HEIGHTS = { single: 180, wrapped: 116 };
+const ROW_HEIGHTS = { single: 180, wrapped: 124 };
 
 /** Splits the bars into equal rows, as few as keep each label readable and each bar tappable. */
 function useChartLayout(reports: ModuleReport[]): { rows: ModuleReport[][]; columnWidth: number } {

@@ -27,5 +27,10 @@ export function PresentCount({ attendees, children }: PresentCountProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, marginVertical: -spacing.xs, paddingLeft: spacing.xs },
+  row: {
+    alignContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.xs,
+    paddingLeft: spacing.xs,
+  },
 });

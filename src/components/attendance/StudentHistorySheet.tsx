@@ -4,12 +4,18 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTheme } from '../../contexts/ThemeContext';
 import { Sheet } from '../ui/Sheet';
 import { HeldLessonRow } from './HeldLessonRow';
 
 interface StudentHistorySheetProps {
   report: StudentReport;
   onClose: () => void;
+}
+
+function Divider(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useTheme().colors.border }} />;
 }
 
 /** One student's lessons in a module. A lesson opens its attendee list, for a correction. */
@@ -34,6 +40,7 @@ export function StudentHistorySheet({ report, onClose }: StudentHistorySheetProp
       <FlashList
         data={heldLessons}
         keyExtractor={({ lesson }) => lesson.id}
+        ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
           <HeldLessonRow heldLesson={item} onPress={() => openLesson(item.lesson.id)} />
         )}

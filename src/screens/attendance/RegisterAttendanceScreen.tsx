@@ -70,7 +70,9 @@ function LoadedScreen({ lesson, module }: AccessInput): ReactNode {
       <QueryView query={state} skeleton="detail">
         {({ step, ownAttendance }) => (
           <ScreenScrollView>
-            {step === 'entry' && <CodeEntry registration={registration} />}
+            {step === 'entry' && (
+              <CodeEntry lesson={lesson} module={module} registration={registration} />
+            )}
             {step === 'done' && ownAttendance && (
               <RegistrationSuccess
                 lesson={lesson}

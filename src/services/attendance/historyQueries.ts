@@ -16,7 +16,8 @@ export function queryModuleLessons(
   persistence: Persistence,
 ): LiveQuery<Lesson[]> {
   return createListQuery('lessons', {
-    key: ['module', moduleId, range],
+    // `persistence` is in the key, so that one screen's 'never' cannot override another's.
+    key: ['module', moduleId, range, persistence],
     persistence,
     constraints: [where('moduleId', '==', moduleId), ...createStartsAtFilters(range)],
   });
