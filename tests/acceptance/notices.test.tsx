@@ -69,7 +69,7 @@ describe('feed', () => {
     await openNotices(await createProfile());
     await screen.findByText('Office hours');
 
-    await pressButton('Event');
+    fireEvent.press(screen.getByLabelText('Event'));
 
     expect(await screen.findByText('Winter show')).toBeOnTheScreen();
     expect(screen.queryByText('Office hours')).toBeNull();
