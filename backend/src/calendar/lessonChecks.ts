@@ -1,10 +1,7 @@
 import type { LessonChange } from '@cavalletto/domain/calendar/lessonChanges';
 import { type LessonMessageKey, lessonMessages } from '@cavalletto/domain/calendar/lessonMessages';
 import type { Lesson, LessonFields } from '@cavalletto/domain/calendar/types';
-import { MAX_QUERY_DISJUNCTION_COUNT } from '@cavalletto/domain/common/limits';
-import { chunk } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
-import { getCollection } from '../common/database';
 import { requireRecord } from '../common/records';
 import { RefusalError } from '../common/RefusalError';
 
@@ -42,20 +39,10 @@ export async function assertReferencesAvailable(
   }
 }
 
-/** An attendance record stores its module, and open attendance can add one at any moment. */
-export async function assertNoAttendanceMoves(
-  transaction: Transaction,
-  changes: LessonChange[],
-): Promise<void> {
-  const refusal = createRefusal('has_attendance', 'hasAttendance', 'moduleId');
-  const movedLessons = changes
-    .filter(({ stored, updated }) => stored.moduleId !== updated.moduleId)
-    .map(({ stored }) => stored);
-  if (movedLessons.some(({ isAttendanceOpen }) => isAttendanceOpen)) throw refusal;
-
-  const movedIds = movedLessons.map(({ id }) => id);
-  for (const lessonIds of chunk(movedIds, MAX_QUERY_DISJUNCTION_COUNT)) {
-    const records = getCollection('attendance').where('lessonId', 'in', lessonIds).limit(1);
-    if (!(await transaction.get(records)).empty) throw refusal;
-  }
+/** An attendance record stores its module. `isAttendanceRecorded` also covers an open window. */
+export function assertNoAttendanceMoves(changes: LessonChange[]): void {
+  const movesAttendance = changes.some(
+    ({ stored, updated }) => stored.isAttendanceRecorded && stored.moduleId !== updated.moduleId,
+  );
+  if (movesAttendance) throw createRefusal('has_attendance', 'hasAttendance', 'moduleId');
 }

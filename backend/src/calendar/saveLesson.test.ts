@@ -1,5 +1,6 @@
 import { parseAcademyTime, toDateKey } from '@cavalletto/domain/common/time';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { callAs } from '../../../tests/support/callAs';
 import {
   createAttendanceHistory,
   createEnrolledStudent,
@@ -324,7 +325,8 @@ describe('moving to another module', () => {
   });
 
   it('refuses a lesson whose attendance is open', async () => {
-    const lesson = await createLesson(module, { isAttendanceOpen: true });
+    const lesson = await createLesson(module);
+    await callAs({ id: 'lead' }, 'openAttendance', { lessonId: lesson.id });
 
     expect(await editLesson(lesson, { moduleId: 'anatomy' })).toMatchObject({
       code: 'has_attendance',

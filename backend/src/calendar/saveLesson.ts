@@ -51,7 +51,7 @@ async function changeLessons(
   assertNotCancelled(lesson);
   const followingLessons = await readFollowingLessons(transaction, lesson, input.scope);
   const changes = planLessonChanges(lesson, input, followingLessons);
-  await assertNoAttendanceMoves(transaction, changes);
+  assertNoAttendanceMoves(changes);
   const storedLessons = changes.map(({ stored }) => stored);
   const updatedLessons = changes.map(({ updated }) => updated);
   const substitutions = await readSubstitutionChanges(transaction, storedLessons, updatedLessons);
