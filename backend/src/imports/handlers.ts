@@ -1,1 +1,5 @@
-export const importHandlers = {};
+import { commitImportRows } from './commitImportRows';
+import { parseImportFile } from './parseImportFile';
+import { previewImportRows } from './previewImportRows';
+
+export const importHandlers = { commitImportRows, parseImportFile, previewImportRows };

@@ -1,0 +1,91 @@
+import { sortBy, uniq } from 'es-toolkit';
+import type { CallableName, CallableRequest, CallableResult } from '../callables';
+import type { Refusal, Result } from '../common/contract';
+import type { ImportKind } from './columns';
+import {
+  CHUNK_ROW_COUNTS,
+  type ImportDefaults,
+  type ImportFile,
+  type ImportRow,
+  type RowResult,
+} from './types';
+
+export type CallFunction = <Name extends CallableName>(
+  name: Name,
+  input: CallableRequest<Name>,
+) => Promise<CallableResult<Name>>;
+
+type SendChunk = (
+  rows: ImportRow[],
+  earlierResults: RowResult[],
+) => Promise<Result<{ results: RowResult[] }>>;
+
+/** Sends rows to the server one chunk at a time, and remembers how far it got. */
+export class ImportRun {
+  /** The result of each row sent so far, at that row's index. */
+  readonly results: RowResult[] = [];
+
+  constructor(
+    private readonly kind: ImportKind,
+    readonly rows: ImportRow[],
+    private readonly sendChunk: SendChunk,
+  ) {}
+
+  get isComplete(): boolean {
+    return this.results.length >= this.rows.length;
+  }
+
+  /** After a refusal or a rejection, the next call sends the same chunk again. */
+  async sendNextChunk(): Promise<Refusal | null> {
+    const startIndex = this.results.length;
+    const chunkRows = this.rows.slice(startIndex, startIndex + CHUNK_ROW_COUNTS[this.kind]);
+    const result = await this.sendChunk(chunkRows, this.results);
+    if (!result.ok) return result;
+    this.results.push(...result.results);
+    return null;
+  }
+}
+
+export function isWritten({ status }: RowResult): boolean {
+  return status === 'new' || status === 'updated';
+}
+
+export function createPreviewRun(
+  callFunction: CallFunction,
+  file: ImportFile,
+  defaults: ImportDefaults,
+): ImportRun {
+  return new ImportRun(file.kind, file.rows, (rows, earlierResults) => {
+    const pendingCodes = uniq(rows.flatMap((row) => row.dependencyIndexes ?? []))
+      .filter((index) => earlierResults[index]?.status === 'new')
+      .flatMap((index) => file.rows[index]?.cells.code ?? []);
+    return callFunction('previewImportRows', { kind: file.kind, rows, defaults, pendingCodes });
+  });
+}
+
+/** Sends only the rows that `previewResults` show as new or updated. */
+export function createCommitRun(
+  callFunction: CallFunction,
+  file: ImportFile,
+  defaults: ImportDefaults,
+  previewResults: RowResult[],
+): ImportRun {
+  const rowNumbers = new Set(previewResults.filter(isWritten).map(({ rowNumber }) => rowNumber));
+  return new ImportRun(file.kind, 
+    file.rows.filter(({ rowNumber }) => rowNumbers.has(rowNumber)),
+    (rows) => callFunction('commitImportRows', { kind: file.kind, rows, defaults }),
+  );
+}
+
+/** Returns one result for each row of `file`, in the file's order. */
+export function mergeResults(
+  file: ImportFile,
+  previewResults: RowResult[],
+  commitResults: RowResult[] = [],
+): RowResult[] {
+  // A chunk sent again after a lost reply reports the rows that it has written as unchanged.
+  const overridingResults = commitResults.filter(({ status }) => status !== 'unchanged');
+  const results = [...file.excludedResults, ...previewResults, ...overridingResults];
+  const resultsByRowNumber = new Map(results.map((result) => [result.rowNumber, result]));
+  return sortBy([...resultsByRowNumber.values()], ['rowNumber']);
+}
