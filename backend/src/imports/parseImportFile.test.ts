@@ -40,6 +40,7 @@ describe('CSV', () => {
     ['empty rows', '\n\nemail,name\n,\n\na@x.example,Niccolò Riva\n , \n'],
     ['stray spaces', ' email , name \n a@x.example\u200B ,\u00A0Niccolò  Riva '],
     ['a byte order mark and mixed line ends', '\uFEFFemail,name\r\na@x.example,Niccolò Riva\n'],
+    ['a space before a quote', 'email, name\na@x.example, "Niccolò Riva"'],
     ['decomposed accents', 'email,name\na@x.example,Niccolo\u0300 Riva'],
     ['a repeated header', 'email,name\na@x.example,Niccolò Riva\nemail,name'],
     ['a dash for no value', 'email,name,year\na@x.example,Niccolò Riva,-'],

@@ -11,11 +11,13 @@ import {
   rowResultSchema,
 } from './types';
 
-const chunkSchema = z.object({
-  kind: z.enum(IMPORT_KINDS),
-  rows: z.array(importRowSchema).min(1),
-  defaults: importDefaultsSchema,
-}).refine(({ kind, rows }) => rows.length <= CHUNK_ROW_COUNTS[kind], { path: ['rows'] });
+const chunkSchema = z
+  .object({
+    kind: z.enum(IMPORT_KINDS),
+    rows: z.array(importRowSchema).min(1),
+    defaults: importDefaultsSchema,
+  })
+  .refine(({ kind, rows }) => rows.length <= CHUNK_ROW_COUNTS[kind], { path: ['rows'] });
 
 /** One result for each row of the request, at the same index. */
 const chunkOutputSchema = z.object({ results: z.array(rowResultSchema) });

@@ -73,6 +73,10 @@ describe('academic year', () => {
   });
 });
 
+it.each(['24.117', '24117,00', '2,41E+11', '#RIF!'])('rejects the student number %s', (text) => {
+  expect(cellSchemas.studentNumber.safeParse(text).success).toBe(false);
+});
+
 it('rejects the integer 1.000, whose separator is ambiguous', () => {
   expect(cellSchemas.integer.safeParse('1.000').success).toBe(false);
 });

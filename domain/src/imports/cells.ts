@@ -36,6 +36,9 @@ const IS_GRADED_SPELLINGS: Spellings<boolean> = [
   [/^(pass[ _/-]*fail|ungraded|idoneo|idoneita'?)$/, false],
 ];
 
+/** What a spreadsheet makes of an identifier that it takes for a number: 24.117, 2,4E+11 or ####. */
+const FORMATTED_NUMBER_PATTERN = /^#|^\d+([.,]\d+)+(e\+?\d+)?$/i;
+
 function findSpelling<Value>(spellings: Spellings<Value>, text: string): Value | undefined {
   return spellings.find(([pattern]) => pattern.test(text))?.[1];
 }
@@ -84,6 +87,9 @@ export const cellSchemas = {
   integer: createCellSchema('integer', parseInteger),
   isGraded: createCellSchema('assessment', (text) => findSpelling(IS_GRADED_SPELLINGS, text)),
   role: createCellSchema('role', (text) => findSpelling(ROLE_SPELLINGS, text)),
+  studentNumber: z.string().refine((text) => !FORMATTED_NUMBER_PATTERN.test(text), {
+    params: mapLocales((locale) => rowMessages[locale].invalidCell.studentNumber),
+  }),
   year: createCellSchema('year', parseYear),
 };
 

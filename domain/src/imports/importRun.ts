@@ -71,7 +71,8 @@ export function createCommitRun(
   previewResults: RowResult[],
 ): ImportRun {
   const rowNumbers = new Set(previewResults.filter(isWritten).map(({ rowNumber }) => rowNumber));
-  return new ImportRun(file.kind, 
+  return new ImportRun(
+    file.kind,
     file.rows.filter(({ rowNumber }) => rowNumbers.has(rowNumber)),
     (rows) => callFunction('commitImportRows', { kind: file.kind, rows, defaults }),
   );

@@ -6,6 +6,7 @@ const en = {
     grade: 'Write a grade from 18 to 30, 30L or idoneo. Leave it blank for a module in progress.',
     integer: 'Write a whole number, without separators.',
     role: 'Write “student”, “teacher” or “staff”.',
+    studentNumber: 'The spreadsheet has reformatted this number. Format the column as text.',
     year: 'Write the year as 2, 2° or II.',
   },
   roles: { student: 'Student', teacher: 'Teacher', staff: 'Office' },
@@ -48,6 +49,8 @@ const it: typeof en = {
     grade: 'Scrivi un voto da 18 a 30, 30L o idoneo. Lascia vuoto se l’esame è da sostenere.',
     integer: 'Scrivi un numero intero, senza separatori.',
     role: 'Scrivi “studente”, “docente” o “segreteria”.',
+    studentNumber:
+      'Il foglio di calcolo ha alterato questa matricola. Formatta la colonna come testo.',
     year: 'Scrivi l’anno come 2, 2° o II.',
   },
   roles: { student: 'Studente', teacher: 'Docente', staff: 'Segreteria' },

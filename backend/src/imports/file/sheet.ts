@@ -9,6 +9,12 @@ export const MAX_SHEET_ROW_COUNT = MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUN
 /** What offices and database exports write for "no value". */
 const NO_VALUE_PATTERN = /^([-–—/]+|NULL|#?[Nn][/.][AaDd]\.?)$/;
 
+/** Zero-width spaces and direction marks, but not the joiners that some scripts need. */
+const INVISIBLE_CHARACTER_PATTERN = /(?!\p{Join_Control})\p{Cf}/gu;
+
+/** Quotes that a CSV parser keeps: after a space, or in ="024117", which protects leading zeros. */
+const QUOTED_TEXT_PATTERN = /^=?"([^"]*)"$/;
+
 export interface SheetRow {
   rowNumber: number;
   cells: string[];
@@ -18,9 +24,10 @@ export interface SheetRow {
 export function normalizeCell(cellText: string): string {
   const text = cellText
     .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(/\s+/g, ' ')
-    .trim();
+    .trim()
+    .replace(QUOTED_TEXT_PATTERN, '$1');
   return NO_VALUE_PATTERN.test(text) ? '' : text;
 }
 

@@ -26,6 +26,7 @@ const personCellsSchema = z.object({
   email: emailSchema,
   role: cellSchemas.role.optional(),
   year: cellSchemas.year.optional(),
+  studentNumber: cellSchemas.studentNumber.optional(),
 });
 
 function resolveFullName({ name, surname }: TextsByField, stored: Profile | null): string {
