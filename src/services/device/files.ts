@@ -13,6 +13,7 @@ const PAGE_LAYOUT = {
 export interface PickedFile {
   name: string;
   byteCount: number;
+  /** Can be called once. */
   readBase64: () => Promise<string>;
 }
 
@@ -31,14 +32,21 @@ function createExportFile(fileName: string): File {
   return new File(directory, fileName);
 }
 
+/** Reads the copy that the picker made in the cache, then deletes it: it holds personal data. */
+async function consumeFile(file: File): Promise<string> {
+  const base64 = await file.base64();
+  file.delete();
+  return base64;
+}
+
 export const phoneFiles: DeviceFiles = {
   async pickSpreadsheet() {
     // No type filter: Android's file providers report several different MIME types for CSV.
-    const { assets } = await getDocumentAsync();
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, byteCount: file.size, readBase64: () => file.base64() };
+    return { name: asset.name, byteCount: file.size, readBase64: () => consumeFile(file) };
   },
 
   async shareCsv(fileName, csv) {
