@@ -1,7 +1,12 @@
+import type { ImportKind } from '@cavalletto/domain/imports/columns';
+import { ImportScreen } from '../../screens/imports/ImportScreen';
 import type { AreaRoutes } from '../types';
 
 export type ImportsParams = {
-  Import: { kind: 'people' | 'modules' | 'enrolments' };
+  Import: { kind: ImportKind };
 };
 
-export const importsRoutes: AreaRoutes = { tabs: [], stack: [] };
+export const importsRoutes: AreaRoutes = {
+  tabs: [],
+  stack: [{ name: 'Import', roles: ['staff'], component: ImportScreen }],
+};
