@@ -3,8 +3,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { requireRecord } from '../../backend/src/common/records';
 import { triggerScheduledJob } from '../../dev/server/scheduler';
 import { applyPushToReminders } from '../../src/services/settings/reminders';
-import { bookExam, cancelBooking } from '../support/callAs';
-import { createBookableExam, createBooking, createProfile, updateRecord } from '../support/fixtures';
+import { callAs, cancelBooking } from '../support/callAs';
+import { buildTestPush } from '../support/deliveryBuilders';
+import {
+  createBookableExam,
+  createBooking,
+  createProfile,
+  createStaff,
+  updateRecord,
+} from '../support/fixtures';
 import { openTab, pressButton, pressControl, selectOption } from '../support/interactions';
 import {
   listEmails,
@@ -27,12 +34,16 @@ function waitForReminders(expectedReminders) {
 
 function waitForDisplayedTitles(expectedTitles) {
   return waitFor(() =>
-    expect(phone.notifications.displayedNotifications.map(({ title }) => title)).toEqual(expectedTitles),
+    expect(phone.notifications.displayedNotifications.map(({ title }) => title)).toEqual(
+      expectedTitles,
+    ),
   );
 }
 
 function waitForProfile({ id }, expectedFields) {
-  return waitFor(async () => expect(await requireRecord('profiles', id)).toMatchObject(expectedFields));
+  return waitFor(async () =>
+    expect(await requireRecord('profiles', id)).toMatchObject(expectedFields),
+  );
 }
 
 async function signInToBook(sessionFields = {}) {
@@ -61,10 +72,6 @@ async function signOut() {
   await pressButton('Sign out of this phone');
 }
 
-function buildPush(title, category, profileId) {
-  return { title, body: 'Text', category, data: { profileId, deepLink: 'notices/1', examEvent: null } };
-}
-
 describe('confirmations', () => {
   afterEach(() => setDeliveryFaults({}));
 
@@ -81,10 +88,13 @@ describe('confirmations', () => {
     await waitForReminders([{ title: 'Exam tomorrow: Pittura 2', firesAt: REMINDER_TIME }]);
   });
 
-  it('confirms a booking while push and SMTP are both down', async () => {
+  it.each([
+    ['down', { failureCount: 100 }],
+    ['slower than the 15 s request timeout', { delayMs: 16_000 }],
+  ])('confirms a booking while push and SMTP are both %s', async (_case, faults) => {
     const { student } = await signInToBook();
     await waitForPushToken(student);
-    await setDeliveryFaults({ failureCount: 100 });
+    await setDeliveryFaults(faults);
 
     await pressBook();
 
@@ -120,7 +130,10 @@ describe('confirmations', () => {
   });
 
   it('says that there is no reminder when its time has passed', async () => {
-    await signInToBook({ startsAt: Date.now() + 5 * HOUR_MS, bookingClosesAt: Date.now() + HOUR_MS });
+    await signInToBook({
+      startsAt: Date.now() + 5 * HOUR_MS,
+      bookingClosesAt: Date.now() + HOUR_MS,
+    });
 
     await pressBook();
 
@@ -130,9 +143,11 @@ describe('confirmations', () => {
 
   it('says that there is no reminder when the system refuses it', async () => {
     jest.spyOn(phone.notifications, 'replaceReminders').mockRejectedValue(new Error('Refused'));
-    await signInToBook();
+    const { student, session } = await createBookableExam();
+    const booking = await createBooking(student, session);
+    await phone.signIn(student);
 
-    await pressBook();
+    phone.notifications.openNotification({ deepLink: `bookings/${booking.id}` });
 
     expect(await screen.findByText(/^This phone could not set it/)).toBeOnTheScreen();
   });
@@ -155,8 +170,11 @@ describe('pushes', () => {
     await pressButton('Settings');
     await pressControl('switch', 'Events');
 
-    await sendPush(token, buildPush('Open studios', 'event', student.id));
-    await sendPush(token, buildPush('Office hours', 'office', student.id));
+    await sendPush(
+      token,
+      buildTestPush({ title: 'Open studios', category: 'event', profileId: student.id }),
+    );
+    await sendPush(token, buildTestPush({ title: 'Office hours', profileId: student.id }));
 
     await waitForDisplayedTitles(['Office hours']);
   });
@@ -164,8 +182,8 @@ describe('pushes', () => {
   it('hides a push for another profile', async () => {
     const { student, token } = await signInWithBooking();
 
-    await sendPush(token, buildPush('Result available', 'booking', 'previous-user'));
-    await sendPush(token, buildPush('Office hours', 'office', student.id));
+    await sendPush(token, buildTestPush({ title: 'Result available', profileId: 'previous-user' }));
+    await sendPush(token, buildTestPush({ title: 'Office hours', profileId: student.id }));
 
     await waitForDisplayedTitles(['Office hours']);
   });
@@ -199,15 +217,20 @@ describe('reminders', () => {
     await waitForReminders([{ firesAt: Date.parse('2040-02-15T14:00Z') }]);
   });
 
-  it('sets the reminder from a background push while the app is closed', async () => {
-    const { student, session } = await signInToBook();
-    await waitForPushToken(student);
+  it('follows a moved exam from a background push while the app is closed', async () => {
+    const { student, session } = await signInWithBooking();
     await phone.closeApp();
-    await bookExam(student, session);
+    await callAs(await createStaff(), 'saveExamSession', {
+      ...session,
+      expectedUpdatedAt: 0,
+      startsAt: Date.parse('2040-02-16T14:00Z'),
+    });
 
     await applyPushToReminders(phone, await waitForPush(student, { title: null }));
 
-    expect(phone.notifications.reminders).toMatchObject([{ firesAt: REMINDER_TIME }]);
+    expect(phone.notifications.reminders).toMatchObject([
+      { firesAt: Date.parse('2040-02-15T14:00Z') },
+    ]);
   });
 
   it('follows a change of the timing', async () => {
@@ -240,6 +263,18 @@ describe('settings', () => {
     phone.returnToForeground();
 
     await waitFor(() => expect(screen.queryAllByText('Notifications off').length).toBe(0));
+  });
+
+  it('dismisses the invitation above the feed without asking the system', async () => {
+    phone.notifications.permission = 'undetermined';
+    await phone.signIn(await createProfile());
+    await openTab('Notices');
+    await screen.findByText('Hear about changes first');
+
+    await pressButton('Not now');
+
+    expect(screen.queryByText('Hear about changes first')).not.toBeOnTheScreen();
+    expect(phone.notifications.permission).toBe('undetermined');
   });
 
   it('copies offline changes to the profile after a relaunch', async () => {

@@ -43,10 +43,10 @@ function renderTicket(content: EmailContent): string {
   return `
 <div style="margin:20px 0;padding:20px;border:1px solid #E6E2D9;border-radius:18px">
   <table ${LAYOUT_TABLE}><tr>
-    <td width="58" height="60" align="center" style="border-radius:14px;${tileColors}">
+    <td width="58" valign="top"><div style="width:58px;padding:9px 0;border-radius:14px;text-align:center;${tileColors}">
       <div style="font-size:22px;line-height:26px;${SERIF}">${escape(content.dayOfMonth)}</div>
       <div style="${OVERLINE}">${escape(content.month)}</div>
-    </td>
+    </div></td>
     <td style="padding-left:14px;font-size:22px;line-height:28px;${SERIF}">${escape(content.moduleTitle)}</td>
   </tr></table>
   ${content.facts.map((fact) => renderFact(fact, content.isCancelled)).join('')}
@@ -62,7 +62,7 @@ export function renderEmailHtml(content: EmailContent): string {
   <title>${escape(content.title)}</title>
 </head>
 <body style="margin:0;padding:20px 12px;background:#F6F4EF">
-  <table ${LAYOUT_TABLE} align="center" style="max-width:520px;color:#1B1E33;font-size:15px;line-height:22px;${SANS_SERIF}">
+  <table ${LAYOUT_TABLE} align="center" style="max-width:520px;word-break:break-word;color:#1B1E33;font-size:15px;line-height:22px;${SANS_SERIF}">
     <tr><td style="padding:28px 24px;border-radius:22px 22px 0 0;border-bottom:4px solid #F4B942;background-color:#222C88;background-image:linear-gradient(135deg,#161D5E,#3242B8)">
       <div style="color:#D3D8FA;${OVERLINE}">${escape(content.academyName)}</div>
       <h1 style="margin:6px 0 0;color:#FFFFFF;font-size:26px;line-height:32px;${SERIF}">${escape(content.title)}</h1>

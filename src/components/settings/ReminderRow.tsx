@@ -35,6 +35,14 @@ export function ReminderRow({ exam }: { exam: BookedExam }): ReactNode {
           subtitle: `${formatDate(firesAt, 'shortDateTime')} · ${timing}`,
           leading: <IconTile icon="alarm-outline" />,
         };
+  if (state === 'undetermined' || state === 'denied') {
+    return (
+      <View style={styles.prompt}>
+        <ListRow {...rowProps} />
+        <PermissionButton permission={state} />
+      </View>
+    );
+  }
   return (
     <>
       <ListRow
@@ -42,14 +50,9 @@ export function ReminderRow({ exam }: { exam: BookedExam }): ReactNode {
         accessibilityHint={t('settings.reminder.changeHint')}
         onPress={() => setIsChangingTiming(true)}
       />
-      {(state === 'undetermined' || state === 'denied') && (
-        <View style={styles.action}>
-          <PermissionButton permission={state} />
-        </View>
-      )}
       {isChangingTiming && <ReminderTimingSheet onClose={() => setIsChangingTiming(false)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ action: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ prompt: { paddingBottom: spacing.sm } });

@@ -64,7 +64,7 @@ export function BookingConfirmationScreen({
             subtitle={email}
             leading={<IconTile icon="mail-outline" />}
           />
-          <ReminderRow exam={exam} />
+          {exam.booking.status === 'booked' && <ReminderRow exam={exam} />}
         </BookingTicket>
       ) : (
         <Skeleton shape="detail" />
