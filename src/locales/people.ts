@@ -35,7 +35,7 @@ const en = {
   },
   tools: {
     title: 'Enrol and import',
-    cohort: { title: 'Enrol a cohort', description: 'A whole year of a programme in its modules' },
+    cohort: { title: 'Enrol a cohort', description: 'A whole year in all its modules' },
     enrol: { title: 'Enrol students', description: 'Choose the students and the modules' },
     importPeople: { title: 'Import people', description: 'From a CSV or Excel file' },
     importEnrolments: { title: 'Import enrolments', description: 'With past grades, from a file' },

@@ -19,8 +19,9 @@ const en = {
     optional: 'Optional',
     emailHint: 'The academy account they sign in with.',
     emailWarning: 'Changing the email signs them out. They sign in again with the new address.',
+    ownEmailWarning: 'You will be signed out, and can sign in again only with the new address.',
     noProgramme: 'No programme',
-    programmeHint: 'Sets the study plan and the credits required.',
+    programmeHint: 'Optional. Sets the study plan and the credits required.',
     roleHints: {
       student: 'Follows lessons, registers attendance and books exams.',
       teacher: 'Takes attendance and posts notices for their modules.',
@@ -84,8 +85,9 @@ const it: typeof en = {
     optional: 'Facoltativa',
     emailHint: 'L’account dell’accademia con cui accede.',
     emailWarning: 'Cambiare l’email chiude le sue sessioni. Dovrà accedere con il nuovo indirizzo.',
+    ownEmailWarning: 'La tua sessione verrà chiusa e potrai accedere solo con il nuovo indirizzo.',
     noProgramme: 'Nessun corso di studio',
-    programmeHint: 'Determina il piano di studi e i crediti richiesti.',
+    programmeHint: 'Facoltativo. Determina il piano di studi e i crediti richiesti.',
     roleHints: {
       student: 'Segue le lezioni, registra le presenze e prenota gli esami.',
       teacher: 'Rileva le presenze e pubblica avvisi per i suoi corsi.',

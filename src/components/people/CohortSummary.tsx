@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import type { CohortPreview } from '../../hooks/people/useCohortPreview';
+import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { FactGrid } from '../ui/FactGrid';
+import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
 import { ModuleSummaryRow } from './ModuleSummaryRow';
@@ -49,14 +52,16 @@ export function CohortSummary({ programmeId, preview }: CohortSummaryProps): Rea
     <>
       <SectionHeader title={t('people.cohort.preview')} />
       <Card>
-        <FactGrid
-          columnCount={3}
-          facts={[
-            { label: t('people.filters.student'), value: String(preview.studentCount) },
-            { label: t('people.enrol.modules'), value: String(preview.modules.length) },
-            { label: t('people.cohort.toAdd'), value: String(preview.missingCount) },
-          ]}
-        />
+        <Row accessible gap="sm" style={styles.total}>
+          <AppText variant="display">{preview.missingCount}</AppText>
+          <AppText color="textSecondary">
+            {t('people.cohort.toAdd', { count: preview.missingCount })}
+          </AppText>
+        </Row>
+        <AppText variant="caption" color="textSecondary">
+          {t('people.studentCount', { count: preview.studentCount })} ·{' '}
+          {t('people.moduleCount', { count: preview.modules.length })}
+        </AppText>
         {preview.missingCount === 0 && (
           <Banner tone="success" message={t('people.cohort.complete')} />
         )}
@@ -79,3 +84,5 @@ export function CohortSummary({ programmeId, preview }: CohortSummaryProps): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({ total: { alignItems: 'baseline', marginBottom: -spacing.sm } });

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../contexts/ToastContext';
 import { useBatchedCallable } from '../../hooks/people/useBatchedCallable';
+import { AppText } from '../ui/AppText';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
 
 interface DeactivateSheetProps {
@@ -43,6 +44,12 @@ export function DeactivateSheet({
       status={submission}
       onConfirm={deactivateProfiles}
       onClose={onClose}
-    />
+    >
+      {count > 1 && (
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {profiles.map(({ fullName }) => fullName).join(', ')}
+        </AppText>
+      )}
+    </ConfirmationSheet>
   );
 }

@@ -15,27 +15,22 @@ export function DirectoryList({
 }: FilterProps & { onStartSelection: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canSelect = filter.isActive && (filter.role === null || filter.role === 'student');
   // A search also finds deactivated profiles, so that nobody tries to add them again.
   const isSearchingAll = filter.isActive && getSearchToken(filter.searchText) !== null;
   return (
     <PeopleList
       filter={isSearchingAll ? { ...filter, isActive: null } : filter}
       onChange={onChange}
-      header={
-        <>
-          <PeopleFilterBar filter={filter} onChange={onChange} />
-          {canSelect && (
-            <SectionHeader title={t('people.sortOrder')}>
-              <Button
-                isCompact
-                variant="text"
-                label={t('people.selection.start')}
-                onPress={onStartSelection}
-              />
-            </SectionHeader>
-          )}
-        </>
+      header={<PeopleFilterBar filter={filter} onChange={onChange} />}
+      studentsHeader={
+        <SectionHeader title={t('people.sortOrder')}>
+          <Button
+            isCompact
+            variant="text"
+            label={t('people.selection.start')}
+            onPress={onStartSelection}
+          />
+        </SectionHeader>
       }
       renderProfile={(profile) => (
         <PersonRow

@@ -1,6 +1,5 @@
 import type { EnrolmentSelection } from '@cavalletto/domain/people/callables';
 import { useNavigation } from '@react-navigation/native';
-import { xor } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +11,8 @@ import { useModuleOptions } from '../../hooks/modules/useCatalogueOptions';
 import { queryStudentEnrolments } from '../../services/study-plan/queries';
 import { FieldButton } from '../ui/form/FieldButton';
 import { FieldFrame } from '../ui/form/FieldFrame';
+import { MultiSelectField } from '../ui/form/MultiSelectField';
 import { ListRow } from '../ui/ListRow';
-import { OptionSheet } from '../ui/OptionSheet';
 import { StatusIcon } from '../ui/StatusIcon';
 import { ModuleSummaryRow } from './ModuleSummaryRow';
 import { PersonRow } from './PersonRow';
@@ -25,7 +24,7 @@ interface EnrolmentFieldProps {
   control: Control<EnrolmentSelection>;
 }
 
-export function StudentsField({ control }: EnrolmentFieldProps): ReactNode {
+export function StudentSelectionField({ control }: EnrolmentFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name: 'studentIds' });
@@ -66,13 +65,12 @@ export function StudentsField({ control }: EnrolmentFieldProps): ReactNode {
 }
 
 /** For a single student, the picker omits the modules that they are already enrolled in. */
-export function ModulesField({ control }: EnrolmentFieldProps): ReactNode {
+export function ModuleSelectionField({ control }: EnrolmentFieldProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name: 'moduleIds' });
   const [firstStudentId, secondStudentId] = useWatch({ control, name: 'studentIds' });
-  const [isOpen, setIsOpen] = useState(false);
   const count = field.value.length;
   const modules = useRecords('modules', field.value, 'never');
   const enrolments = useLiveQuery(
@@ -96,29 +94,23 @@ export function ModulesField({ control }: EnrolmentFieldProps): ReactNode {
     );
   }
   return (
-    <FieldFrame errorMessage={fieldState.error?.message} isFocused={isOpen}>
-      <FieldButton
-        label={t('people.enrol.modules')}
-        valueText={count > 0 ? t('people.moduleCount', { count }) : undefined}
-        icon="chevron-down"
-        onPress={() => setIsOpen(true)}
-      />
-      <View style={count > 0 && styles.rows}>
-        {[...(modules.data?.values() ?? [])].map((module) => (
-          <ModuleSummaryRow key={module.id} module={module} />
-        ))}
-      </View>
-      {isOpen && options && (
-        <OptionSheet
-          isMultiple
-          title={t('people.enrol.chooseModules')}
-          options={options}
-          selectedValues={field.value}
-          onSelect={(moduleId) => field.onChange(xor(field.value, [moduleId]))}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </FieldFrame>
+    <MultiSelectField
+      control={control}
+      name="moduleIds"
+      label={t('people.enrol.modules')}
+      options={options ?? []}
+      valueText={count > 0 ? t('people.moduleCount', { count }) : undefined}
+      renderSelectedOption={({ value }) => {
+        const module = modules.data?.get(value);
+        return (
+          module && (
+            <View key={value} style={styles.rows}>
+              <ModuleSummaryRow module={module} />
+            </View>
+          )
+        );
+      }}
+    />
   );
 }
 

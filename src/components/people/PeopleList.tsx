@@ -1,19 +1,22 @@
 import { DEFAULT_PEOPLE_FILTER } from '@cavalletto/domain/people/filter';
+import { isActiveStudent } from '@cavalletto/domain/people/profile';
 import type { Profile } from '@cavalletto/domain/people/types';
 import { useNavigation } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePeople } from '../../hooks/people/usePeople';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { QueryFallback } from '../ui/QueryFallback';
 import { ScreenList } from '../ui/ScreenList';
 import { PeopleEmptyState } from './PeopleEmptyState';
 import type { FilterProps } from './PeopleFilterBar';
+import { PromptCard } from './PromptCard';
 
 interface PeopleListProps extends FilterProps {
   header: ReactNode;
+  /** Shown between `header` and the rows, when they include a student. */
+  studentsHeader?: ReactElement;
   renderProfile: (profile: Profile) => ReactNode;
 }
 
@@ -21,15 +24,12 @@ function FirstPeoplePrompt(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <>
-      <EmptyState
-        illustration="people"
-        title={t('people.empty.academy.title')}
-        message={t('people.empty.academy.message')}
-        action={{
-          label: t('people.empty.teacher.action'),
-          onPress: () => navigation.navigate('PersonForm', { role: 'teacher' }),
-        }}
+    <PromptCard title={t('people.empty.academy.title')} message={t('people.empty.academy.message')}>
+      <Button
+        isCompact
+        variant="tinted"
+        label={t('people.empty.teacher.action')}
+        onPress={() => navigation.navigate('PersonForm', { role: 'teacher' })}
       />
       <Button
         isCompact
@@ -37,7 +37,7 @@ function FirstPeoplePrompt(): ReactNode {
         label={t('people.tools.importPeople.title')}
         onPress={() => navigation.navigate('Import', { kind: 'people' })}
       />
-    </>
+    </PromptCard>
   );
 }
 
@@ -45,15 +45,23 @@ export function PeopleList({
   filter,
   onChange,
   header,
+  studentsHeader,
   renderProfile,
 }: PeopleListProps): ReactNode {
   const people = usePeople(filter);
   const isOnlyAccount =
     isEqual(filter, DEFAULT_PEOPLE_FILTER) && !people.isPartial && people.data?.length === 1;
+  const hasStudents = people.data?.some(isActiveStudent);
   return (
     <ScreenList
       isGrouped
-      sections={[{ key: 'people', items: people.data ?? [] }]}
+      sections={[
+        {
+          key: 'people',
+          header: hasStudents ? studentsHeader : undefined,
+          items: people.data ?? [],
+        },
+      ]}
       getItemKey={({ id }) => id}
       renderItem={renderProfile}
       header={header}

@@ -7,7 +7,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AcademicYearField } from '../../components/people/AcademicYearField';
 import { CohortSummary } from '../../components/people/CohortSummary';
-import { Banner } from '../../components/ui/Banner';
+import { PromptCard } from '../../components/people/PromptCard';
 import { FooterNote } from '../../components/ui/FooterNote';
 import { SelectField } from '../../components/ui/form/SelectField';
 import { QueryFallback } from '../../components/ui/QueryFallback';
@@ -98,7 +98,10 @@ export function EnrolCohortScreen({ navigation }: StackScreenProps<'EnrolCohort'
         />
         <AcademicYearField control={control} name="academicYear" />
         {!programmeId && (
-          <Banner tone="primary" icon="school-outline" message={t('people.cohort.introduction')} />
+          <PromptCard
+            title={t('people.cohort.promptTitle')}
+            message={t('people.cohort.promptMessage')}
+          />
         )}
         {programmeId && !preview && <QueryFallback error={error} skeleton="detail" />}
         {programmeId && preview && <CohortSummary programmeId={programmeId} preview={preview} />}

@@ -6,7 +6,10 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AcademicYearField } from '../../components/people/AcademicYearField';
-import { ModulesField, StudentsField } from '../../components/people/EnrolmentFields';
+import {
+  ModuleSelectionField,
+  StudentSelectionField,
+} from '../../components/people/EnrolmentFields';
 import { FormScreen } from '../../components/ui/form/FormScreen';
 import { useNow } from '../../hooks/common/useNow';
 import { useSubmitForm } from '../../hooks/common/useSubmitForm';
@@ -38,8 +41,8 @@ export function EnrolStudentsScreen({ route }: StackScreenProps<'EnrolStudents'>
       footerNote={t('people.enrol.note')}
     >
       <AcademicYearField control={form.control} name="academicYear" />
-      <StudentsField control={form.control} />
-      <ModulesField control={form.control} />
+      <StudentSelectionField control={form.control} />
+      <ModuleSelectionField control={form.control} />
     </FormScreen>
   );
 }

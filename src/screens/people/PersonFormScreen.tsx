@@ -4,18 +4,16 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StudentFields } from '../../components/people/StudentFields';
 import { Banner } from '../../components/ui/Banner';
-import { FieldRow } from '../../components/ui/form/FieldRow';
 import { FormScreen } from '../../components/ui/form/FormScreen';
 import { RecordLoader } from '../../components/ui/form/RecordLoader';
 import { SelectField } from '../../components/ui/form/SelectField';
 import { TextField } from '../../components/ui/form/TextField';
-import { SectionHeader } from '../../components/ui/SectionHeader';
+import { useProfile } from '../../contexts/ProfileContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useCallable } from '../../hooks/common/useCallable';
 import { useSubmitForm } from '../../hooks/common/useSubmitForm';
-import { useProgrammeOptions } from '../../hooks/people/useProgrammeOptions';
-import { useYearOptions } from '../../hooks/people/useYearOptions';
 import type { StackScreenProps } from '../../navigation/types';
 
 function PersonForm({
@@ -27,9 +25,8 @@ function PersonForm({
 }): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
+  const isOwnProfile = useProfile().id === profile?.id;
   const [newId] = useState(randomUUID);
-  const yearOptions = useYearOptions();
-  const programmeOptions = useProgrammeOptions(profile?.programmeId) ?? [];
   const form = useSubmitForm({
     schema: peopleCallables.saveProfile.input,
     defaultValues: {
@@ -75,7 +72,12 @@ function PersonForm({
         autoComplete="off"
         autoCorrect={false}
       />
-      {isUnbinding && <Banner tone="warning" message={t('people.form.emailWarning')} />}
+      {isUnbinding && (
+        <Banner
+          tone="warning"
+          message={t(isOwnProfile ? 'people.form.ownEmailWarning' : 'people.form.emailWarning')}
+        />
+      )}
       <SelectField
         control={control}
         name="role"
@@ -84,32 +86,7 @@ function PersonForm({
         options={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
       />
       {role === 'student' && (
-        <>
-          <SectionHeader title={t('people.form.studies')} />
-          <FieldRow>
-            <SelectField
-              control={control}
-              name="year"
-              label={t('people.fields.year')}
-              options={yearOptions}
-            />
-            <TextField
-              control={control}
-              name="studentNumber"
-              label={t('people.fields.studentNumber')}
-              placeholder={t('people.form.optional')}
-              autoCapitalize="characters"
-              autoCorrect={false}
-            />
-          </FieldRow>
-          <SelectField
-            control={control}
-            name="programmeId"
-            label={t('people.fields.programme')}
-            hint={t('people.form.programmeHint')}
-            options={[{ value: null, label: t('people.form.noProgramme') }, ...programmeOptions]}
-          />
-        </>
+        <StudentFields control={control} storedProgrammeId={profile?.programmeId} />
       )}
     </FormScreen>
   );
