@@ -14,6 +14,8 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
 
+const LONG_TITLE_LENGTH = 32;
+
 export interface TitleAction {
   label: string;
   onPress: () => void;
@@ -93,8 +95,9 @@ export function ScreenHeader({
             role="heading"
             variant={isTab ? 'display' : 'title'}
             color="onHeader"
-            numberOfLines={isTab ? 1 : 4}
+            numberOfLines={isTab ? 1 : 5}
             adjustsFontSizeToFit={isTab}
+            style={title.length > LONG_TITLE_LENGTH && styles.longTitle}
             maxFontSizeMultiplier={FIXED_FRAME_MAX_FONT_SCALE}
           >
             {title}
@@ -130,6 +133,7 @@ const useStyles = createStylesHook((colors) =>
     },
     overlapped: { zIndex: 0, paddingBottom: radius.header + spacing.lg },
     titles: { flex: 1 },
+    longTitle: { fontSize: 17, lineHeight: 22 },
     avatar: {
       width: sizes.touchTarget,
       height: sizes.touchTarget,
