@@ -107,10 +107,11 @@ const en = {
   },
   lesson: {
     overline: 'Lesson',
+    details: 'Lesson details',
     ofTotalPresent: 'of {{total}} present',
     showAll: 'Show all {{total}} students',
     neverTaken: 'Attendance was not taken.',
-    deadline: 'You can make changes until {{date}}, 7 days after the lesson.',
+    deadline: 'You have 7 days to make changes: until {{date}}.',
   },
   marking: {
     markAllPresent: 'Mark all present',
@@ -199,7 +200,7 @@ const it: typeof en = {
     correctLabel: 'Correggi le presenze',
   },
   record: {
-    none: 'Nessuna registrazione',
+    none: 'Nessun dato',
     code: 'Codice · {{time}}',
     markedPresent: 'Presenza segnata',
     markedAbsent: 'Assenza segnata',
@@ -273,10 +274,11 @@ const it: typeof en = {
   },
   lesson: {
     overline: 'Lezione',
+    details: 'Dettagli della lezione',
     ofTotalPresent: 'su {{total}} presenti',
     showAll: 'Mostra tutti gli studenti ({{total}})',
     neverTaken: 'Presenze non rilevate.',
-    deadline: 'Puoi fare modifiche fino a {{date}}, 7 giorni dopo la lezione.',
+    deadline: 'Hai 7 giorni per le modifiche: fino a {{date}}.',
   },
   marking: {
     markAllPresent: 'Tutti presenti',
@@ -319,7 +321,7 @@ const it: typeof en = {
     link_one: '{{count}} lezione senza presenze',
     link_other: '{{count}} lezioni senza presenze',
     linkOverflow: 'Oltre {{count}} lezioni senza presenze',
-    due: 'Da rilevare entro {{date}}',
+    due: 'Entro {{date}}',
     overdue: 'Oltre 7 giorni: solo segreteria',
     consequence: 'Finché mancano, tutti gli studenti risultano assenti.',
     explanation:

@@ -122,6 +122,20 @@ describe('a teacher', () => {
     expect(screen.getByRole('switch', { name: 'Giulia Ferri' })).not.toBeChecked();
   });
 
+  it('finds a pending lesson offline after a cold start', async () => {
+    const { teacher } = await createLessonWithStudent({
+      startsAt: Date.now() - SECOND_MS,
+      endsAt: Date.now(),
+    });
+    await openAttendanceTab(teacher);
+    await screen.findByText('Not taken');
+
+    await phone.relaunchFromCache('offline');
+    await openTab('Attendance');
+
+    expect(await screen.findByText('Not taken')).toBeOnTheScreen();
+  });
+
   it("exports a module's attendance as CSV", async () => {
     const { teacher, student, module } = await createLessonWithStudent();
     await createAttendanceHistory(student, module, { presentCount: 1, heldCount: 2 });

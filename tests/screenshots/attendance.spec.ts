@@ -157,7 +157,12 @@ test('pending attendance', async ({ page, preview, t }) => {
   await preview.pressButton(t('attendance.marking.present.confirm'));
   await preview.waitForText(t('attendance.marking.corrected'));
   await preview.captureScreen('attendance-pending-corrected');
+  await page.getByText(t('attendance.marking.corrected')).waitFor({ state: 'hidden' });
+  await preview.pressButton(t('attendance.lesson.details'));
+  await preview.waitForText(t('attendance.actions.correct'));
+  await preview.captureScreen('attendance-lesson-detail');
 
+  await preview.pressButton(t('common.back'));
   await preview.pressButton(t('common.back'));
   const lessons = await listRecords('lessons');
   for (const { id } of lessons.filter((candidate) => isAttendancePending(candidate, Date.now())))

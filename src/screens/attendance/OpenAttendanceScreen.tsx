@@ -1,10 +1,12 @@
 import { type AccessInput, findAccessRefusal } from '@cavalletto/domain/attendance/access';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AttendeeList } from '../../components/attendance/AttendeeList';
 import { LessonLoader } from '../../components/attendance/LessonLoader';
 import { RotatingCode } from '../../components/attendance/RotatingCode';
 import { WindowButton } from '../../components/attendance/WindowButton';
+import { IconButton } from '../../components/ui/IconButton';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { useAttendees } from '../../hooks/attendance/useAttendees';
@@ -20,6 +22,7 @@ function LoadedScreen({
   controls: WindowControls;
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const formatDate = useFormatDate();
   const { lesson, module, profile } = access;
   const attendees = useAttendees(lesson);
@@ -32,6 +35,17 @@ function LoadedScreen({
         isCodeShown
           ? t('attendance.teacher.status.open')
           : `${t('attendance.title')} · ${formatDate(lesson.startsAt, 'shortDateTime')}`
+      }
+      headerActions={
+        profile.role === 'staff' && (
+          <IconButton
+            icon="calendar-outline"
+            label={t('attendance.lesson.details')}
+            onPress={() =>
+              navigation.navigate('LessonDetail', { lessonId: lesson.id }, { pop: true })
+            }
+          />
+        )
       }
       headerContent={isCodeShown && <RotatingCode lessonId={lesson.id} controls={controls} />}
       footer={canOpenWindow && <WindowButton isOpen={isCodeShown} controls={controls} />}
