@@ -4,7 +4,12 @@ import { getWeekRange, toDateKey } from '@cavalletto/domain/common/time';
 import { mapValues } from 'es-toolkit';
 import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { type CalendarProps, CalendarProvider, WeekCalendar } from 'react-native-calendars';
+import {
+  type CalendarProps,
+  CalendarProvider,
+  type DateData,
+  WeekCalendar,
+} from 'react-native-calendars';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { pigments, sizes, spacing } from '../../constants/theme';
 import type { CalendarSelection } from '../../hooks/calendar/useCalendarSelection';
@@ -40,16 +45,22 @@ export function WeekStrip({ selection, markers }: WeekStripProps): ReactNode {
   const padding = Math.min(spacing.lg, (width - DAYS_PER_WEEK * sizes.touchTarget) / 2);
   const weekOffset =
     countDaysBetween(getWeekRange(selection.now).startsAt, selection.week.startsAt) / DAYS_PER_WEEK;
-  const { setMode } = selection;
+  const { selectDate, setMode } = selection;
   // Every day of the strip renders again when this callback changes.
-  const showDay = useCallback(() => setMode('day'), [setMode]);
+  const showDay = useCallback(
+    ({ dateString }: DateData) => {
+      selectDate(dateString);
+      setMode('day');
+    },
+    [selectDate, setMode],
+  );
 
   return (
     <View style={styles.strip}>
       <CalendarProvider
         key={`${width}/${Math.round(weekOffset / WEEKS_PER_MOUNT)}`}
-        date={selection.dateKey}
-        onDateChanged={(dateKey) => selection.selectDate(dateKey)}
+        date={toDateKey(selection.week.startsAt)}
+        onDateChanged={selection.selectWeek}
       >
         <WeekCalendar
           firstDay={MONDAY}

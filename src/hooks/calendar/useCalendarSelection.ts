@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK } from '@cavalletto/domain/calendar/series';
+import { countDaysBetween, DAYS_PER_WEEK } from '@cavalletto/domain/calendar/series';
 import {
   addDays,
   getDayRange,
@@ -23,6 +23,8 @@ export interface CalendarSelection {
   week: TimeRange;
   setMode: (mode: CalendarMode) => void;
   selectDate: (dateKey: string) => void;
+  /** Selects the week of `dateKey`, and keeps the selected weekday. */
+  selectWeek: (dateKey: string) => void;
   /** Selects the previous (-1) or next (1) day or week. */
   moveSelection: (direction: -1 | 1) => void;
 }
@@ -31,6 +33,12 @@ export interface CalendarSelection {
 export function getOfflineRange(now: number): TimeRange {
   const { startsAt, endsAt } = getWeekRange(now);
   return { startsAt, endsAt: addDays(endsAt, DAYS_PER_WEEK) };
+}
+
+function moveToWeek(dateKey: string, weekDateKey: string): string {
+  const time = parseAcademyTime(dateKey);
+  const weekdayIndex = countDaysBetween(getWeekRange(time).startsAt, time);
+  return toDateKey(addDays(getWeekRange(parseAcademyTime(weekDateKey)).startsAt, weekdayIndex));
 }
 
 export function useCalendarSelection(): CalendarSelection {
@@ -57,6 +65,7 @@ export function useCalendarSelection(): CalendarSelection {
     week,
     setMode,
     selectDate,
+    selectWeek: (weekDateKey) => selectDate((current) => moveToWeek(current, weekDateKey)),
     moveSelection: (direction) =>
       selectDate(toDateKey(addDays(dayStartsAt, direction * stepDayCount))),
   };
