@@ -118,6 +118,7 @@ test('staff calendar', async ({ page, preview, t }) => {
   await preview.captureScreen('calendar-form-edit');
   await preview.pressButton(t('calendar.form.saveChange'));
   await preview.waitForText(t('calendar.form.saved'));
+  await expect(page.getByText(t('calendar.form.saved'))).toBeHidden();
 
   await preview.pressButton(t('calendar.cancelLesson.action'));
   await page.getByLabel(t('calendar.fields.reason')).fill('Sciopero dei trasporti');
@@ -125,6 +126,7 @@ test('staff calendar', async ({ page, preview, t }) => {
   await preview.pressButton(t('calendar.cancelLesson.confirm'));
   await preview.waitForText(t('calendar.cancelLesson.done'));
   await preview.captureScreen('calendar-lesson-cancelled');
+  await expect(page.getByText(t('calendar.cancelLesson.done'))).toBeHidden();
   await preview.pressButton(t('calendar.restoreLesson.action'));
   await preview.captureScreen('calendar-restore');
   await preview.pressButton(t('common.close'));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FIXED_FRAME_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../contexts/ThemeContext';
+import { useIsNarrowScreen } from '../../hooks/calendar/useIsNarrowScreen';
 import { AppText } from '../ui/AppText';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -48,6 +49,7 @@ export function AgendaCard({
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const isStacked = fontScale > FIXED_FRAME_MAX_FONT_SCALE;
   const cancelledStyle = isDark ? styles.outlinedCard : styles.mutedCard;
 
@@ -73,11 +75,13 @@ export function AgendaCard({
       <Card style={[styles.card, !isStacked && styles.fill, isCancelled && cancelledStyle]}>
         <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.summary}>
           <Row>
-            <IconTile
-              icon={icon}
-              colorIndex={colorIndex}
-              color={isCancelled ? colors.textSecondary : undefined}
-            />
+            {!isNarrow && (
+              <IconTile
+                icon={icon}
+                colorIndex={colorIndex}
+                color={isCancelled ? colors.textSecondary : undefined}
+              />
+            )}
             <View style={styles.fill}>
               <AppText variant="heading" color={isCancelled ? 'textSecondary' : 'text'}>
                 {title}

@@ -1,22 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { CalendarMode, CalendarSelection } from '../../hooks/calendar/useCalendarSelection';
+import { useIsNarrowScreen } from '../../hooks/calendar/useIsNarrowScreen';
 import { IconButton } from '../ui/IconButton';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
-/** Below this width, at font scale 1, two segments leave the title too little room. */
-const MIN_SEGMENTED_WIDTH = 360;
-
+/** Two segments, or one button where they would leave the title too little room. */
 export function CalendarModeSwitch({
   selection: { mode, setMode },
 }: {
   selection: CalendarSelection;
 }): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
 
-  if (width < MIN_SEGMENTED_WIDTH * fontScale) {
+  if (isNarrow) {
     const otherMode = mode === 'day' ? 'week' : 'day';
     return (
       <IconButton

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsNarrowScreen } from '../../hooks/calendar/useIsNarrowScreen';
 import { useLessonFilterOptions } from '../../hooks/calendar/useLessonFilterOptions';
 import type { LessonFilter } from '../../services/calendar/lessonQueries';
 import { Chip } from '../ui/ChipBar';
@@ -22,6 +23,7 @@ interface LessonFilterBarProps {
 /** The chips wrap instead of scrolling, because a horizontal drag changes the day. */
 export function LessonFilterBar({ filter, onChange }: LessonFilterBarProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const options = useLessonFilterOptions();
   const [openField, setOpenField] = useState<LessonFilter['field'] | null>(null);
 
@@ -45,7 +47,7 @@ export function LessonFilterBar({ filter, onChange }: LessonFilterBarProps): Rea
           key={field}
           isSelected={false}
           label={t(FIELD_LABEL_KEYS[field])}
-          trailingIcon="chevron-down"
+          trailingIcon={isNarrow ? undefined : 'chevron-down'}
           onPress={() => setOpenField(field)}
         />
       ))}
