@@ -11,6 +11,7 @@ import {
 import {
   createBooking,
   createEnrolledStudent,
+  createEnrolment,
   createExamSession,
   createModule,
   createRoom,
@@ -26,6 +27,7 @@ import {
   selectTime,
   typeText,
 } from '../support/interactions';
+import { interceptCallable } from '../support/interceptCallable';
 import { phone } from '../support/TestPhone';
 
 async function openExams(profile) {
@@ -49,7 +51,13 @@ function countLoadedExams() {
 
 describe('outcomes', () => {
   it('acceptance 10: a recorded 28 passes the module and adds its credits', async () => {
-    await createBookedExam(buildPastSchedule());
+    const { student } = await createBookedExam(buildPastSchedule());
+    const earlierPass = { state: 'passed', grade: 25, earnedCredits: 6, passedAt: 0 } as const;
+    await createEnrolment(
+      student,
+      await createModule({ title: 'Estetica', credits: 6 }),
+      earlierPass,
+    );
     await openRosterAsStaff('Awaiting outcomes');
 
     await pressButton(/Giulia Ferri/);
@@ -57,9 +65,15 @@ describe('outcomes', () => {
     await pressButton('Save');
 
     await screen.findByText('Giulia Ferri: 28/30');
-    expect(await listRecords('enrolments')).toMatchObject([
-      { state: 'passed', grade: 28, earnedCredits: 12 },
-    ]);
+    await pressButton('Back');
+    await pressButton('Settings');
+    await pressButton('Sign out');
+    await pressButton('Sign out of this phone');
+    await phone.signIn(student);
+    await openTab('Study plan');
+    expect(await screen.findByLabelText('18 of 18 credits')).toBeOnTheScreen();
+    expect(screen.getByText('2 passed')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Pittura 2/ })).toHaveTextContent(/28\/30/);
   });
 
   it('continues with the next student, without a grade, after Save and next', async () => {
@@ -73,6 +87,25 @@ describe('outcomes', () => {
 
     expect(await screen.findByRole('heading', { name: 'Luca Neri' })).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: '30 e lode' })).not.toBeChecked();
+  });
+
+  it('keeps the open student when the reply for a closed sheet arrives late', async () => {
+    const { module, session } = await createBookedExam(buildPastSchedule());
+    await createBooking(await createEnrolledStudent(module, { fullName: 'Luca Neri' }), session);
+    await createBooking(await createEnrolledStudent(module, { fullName: 'Sara Greco' }), session);
+    await openRosterAsStaff('Awaiting outcomes');
+    interceptCallable('recordOutcome', async (sendRequest) => {
+      await pressButton('Close');
+      await pressButton(/Sara Greco/);
+      return sendRequest();
+    });
+
+    await pressButton(/Giulia Ferri/);
+    await pressControl('radio', 'Absent');
+    await pressButton('Save and next');
+
+    await screen.findByText('Giulia Ferri: Absent');
+    expect(screen.getByRole('heading', { name: 'Sara Greco' })).toBeOnTheScreen();
   });
 
   it('lists a correction and its reason in the history', async () => {

@@ -106,7 +106,7 @@ test('office exam session management', async ({ page, preview, t }) => {
   await preview.captureScreen('exams-form-refused');
 });
 
-test('teacher exams and the printed roster', async ({ context, page, preview, t }) => {
+test('teacher exams and the printed roster', async ({ page, preview, t }) => {
   const module = await requireRecord('modules', 'EST');
   const session = await requireRecord('examSessions', 'EST-first');
   await updateRecord('examSessions', session.id, { minAttendancePct: 0 });
@@ -119,10 +119,8 @@ test('teacher exams and the printed roster', async ({ context, page, preview, t 
   await preview.scrollDown(2000);
   await preview.waitForText('Irene Colombo');
   await preview.captureScreen('exams-waiting-list');
-  await preview.scrollDown(-2000);
-  await context.setOffline(true);
   await preview.pressButton(t('examManagement.export.action'));
-  await preview.captureScreen('exams-export-offline');
+  await preview.captureScreen('exams-export');
 
   const download = page.waitForEvent('download');
   await preview.pressButton(/PDF/);

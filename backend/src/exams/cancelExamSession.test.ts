@@ -12,6 +12,7 @@ import {
 } from '../../../tests/support/examFixtures';
 import {
   createBookableExam,
+  createEnrolledStudent,
   createExamSession,
   listRecords,
   updateRecord,
@@ -83,6 +84,20 @@ it('cancels the bookings that an interrupted call left', async () => {
   await cancelSession(session);
 
   expect(await listRecords('bookings')).toMatchObject([{ status: 'cancelled' }]);
+});
+
+it('leaves no booking from the students who book at the same moment', async () => {
+  const { module, session } = await createBookableExam();
+  const students = await Promise.all(range(6).map(() => createEnrolledStudent(module)));
+
+  await Promise.all([
+    cancelSession(session),
+    ...students.map((student) => bookExam(student, session)),
+  ]);
+
+  expect(await listRecords('seatAvailability')).toMatchObject([
+    { takenSeatNumbers: [], activeBookingCount: 0 },
+  ]);
 });
 
 it('refuses an exam session that has outcomes', async () => {

@@ -5,6 +5,7 @@ import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { mapQuery } from '../../hooks/common/queryState';
+import { useDebouncedValue } from '../../hooks/common/useDebouncedValue';
 import { useLiveQuery } from '../../hooks/common/useLiveQuery';
 import { useModuleExams } from '../../hooks/exams/useManagedExams';
 import { queryCatalogue } from '../../services/modules/catalogueQueries';
@@ -12,6 +13,7 @@ import { Banner } from '../ui/Banner';
 import { NoSearchResults } from '../ui/NoSearchResults';
 import { ManagedExamList } from './ManagedExamList';
 
+const SEARCH_DELAY_MS = 250;
 /** The modules of one search fit in one query for each period. */
 const MAX_MODULE_COUNT = MAX_QUERY_DISJUNCTION_COUNT;
 
@@ -32,8 +34,9 @@ interface ExamSearchResultsProps {
 /** Searches the modules and then reads their exams, so it also finds exams on no loaded page. */
 export function ExamSearchResults({ searchText, onClear }: ExamSearchResultsProps): ReactNode {
   const { t } = useTranslation();
+  const debouncedText = useDebouncedValue(searchText, SEARCH_DELAY_MS);
   const matchingIds = mapQuery(useLiveQuery(queryCatalogue('modules')), (modules) =>
-    findModuleIds(modules, searchText),
+    findModuleIds(modules, debouncedText),
   );
   const exams = useModuleExams(
     mapQuery(matchingIds, (ids) => ids.slice(0, MAX_MODULE_COUNT)),

@@ -7,9 +7,9 @@ import { useFormatDate } from '../../hooks/common/useFormatDate';
 import { useLiveQuery } from '../../hooks/common/useLiveQuery';
 import { useRecords } from '../../hooks/common/useRecords';
 import { queryBookingHistory } from '../../services/exams/managementQueries';
+import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { ListRow } from '../ui/ListRow';
-import { AppText } from '../ui/AppText';
 import { ResultBadge } from './ResultBadge';
 
 /** Every outcome that the booking has had, latest first, with its author and reason. */

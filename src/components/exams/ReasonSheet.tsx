@@ -49,7 +49,6 @@ export function ReasonSheet<Target>({
       onClose={onClose}
     >
       <TextField
-        multiline
         control={form.control}
         name="reason"
         label={t('common.fields.reason')}

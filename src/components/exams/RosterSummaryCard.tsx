@@ -5,6 +5,7 @@ import { useFormatDate } from '../../hooks/common/useFormatDate';
 import { Card } from '../ui/Card';
 import { FactGrid } from '../ui/FactGrid';
 import { IconText } from '../ui/IconText';
+import { Row } from '../ui/Row';
 import { SessionProgress } from './SessionProgress';
 
 interface RosterSummaryCardProps {
@@ -22,19 +23,22 @@ export function RosterSummaryCard({ roster, children }: RosterSummaryCardProps):
       <FactGrid
         columnCount={2}
         facts={[
-          {
-            label: t('examManagement.roster.exam'),
-            value: formatDate(startsAt, 'dayMonthTime'),
-            caption: roster.room.name,
-          },
+          { label: t('examManagement.roster.exam'), value: formatDate(startsAt, 'dayMonthTime') },
           {
             label: t('examManagement.roster.deadline'),
             value: formatDate(bookingClosesAt, 'dayMonthTime'),
-            caption: t('examManagement.roster.minAttendance', { percentage: minAttendancePct }),
           },
         ]}
       />
-      <IconText icon="person-outline">{roster.teacherName}</IconText>
+      <Row isWrapping>
+        <IconText icon="location-outline">{roster.room.name}</IconText>
+        <IconText icon="person-outline">{roster.teacherName}</IconText>
+        {minAttendancePct > 0 && (
+          <IconText icon="stats-chart-outline">
+            {t('examManagement.roster.minAttendance', { percentage: minAttendancePct })}
+          </IconText>
+        )}
+      </Row>
       <SessionProgress exam={roster} />
       {children}
     </Card>

@@ -34,6 +34,11 @@ export function RosterScreen({ route }: StackScreenProps<'Roster'>): ReactNode {
     getSessionPhase(roster.data, now) === 'awaiting_outcomes' &&
     findNextPendingEntry(roster.data.entries, null);
 
+  /** A late reply to a sheet that was closed must not change the student of a newer sheet. */
+  function replaceSelectedEntry(entry: RosterEntry | null): void {
+    setSelectedEntry((currentEntry) => (currentEntry === selectedEntry ? entry : currentEntry));
+  }
+
   return (
     <Screen
       title={exam?.module.title ?? t('examManagement.title')}
@@ -86,7 +91,7 @@ export function RosterScreen({ route }: StackScreenProps<'Roster'>): ReactNode {
               <RosterEntrySheet
                 roster={data}
                 entry={selectedEntry}
-                onSelectEntry={setSelectedEntry}
+                onSelectEntry={replaceSelectedEntry}
               />
             )}
             {isExportOpen && (

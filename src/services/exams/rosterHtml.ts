@@ -11,7 +11,7 @@ const COLUMNS = ['name', 'studentNumber', 'outcome', 'signature'] as const;
 
 // Borders carry the colour, because printing omits backgrounds by default.
 const STYLES = `
-  @page { size: A4; margin: 40pt; }
+  @page { size: A4; margin: 40pt; @bottom-right { content: counter(page) ' / ' counter(pages); font: 7.5pt sans-serif; } }
   * { box-sizing: border-box; margin: 0; }
   body { color: ${colors.text}; font: 10pt/1.35 system-ui, Helvetica, sans-serif; overflow-wrap: anywhere; }
   header { display: flex; justify-content: space-between; gap: 16pt; padding-bottom: 8pt; border-bottom: 2pt solid ${colors.accent}; }
@@ -26,8 +26,8 @@ const STYLES = `
   th, td { padding: 6pt; text-align: left; }
   th { border-bottom: 1.25pt solid ${colors.headerStart}; }
   th.index { width: 34pt; }
-  th.studentNumber, th.outcome { width: 78pt; }
-  th.signature { width: 165pt; }
+  th.studentNumber, th.outcome { width: 80pt; white-space: nowrap; }
+  th.signature { width: 160pt; }
   td { height: 29pt; border-bottom: 0.75pt solid ${colors.controlTrack}; font-variant-numeric: tabular-nums; }
   td.index { color: ${colors.textSecondary}; white-space: nowrap; }
   td.outcome, td.signature { border-left: 0.75pt solid ${colors.controlTrack}; }
