@@ -32,7 +32,10 @@ export function findStudent(
   { email, studentNumber = '' }: TextsByField,
   profiles: ProfileIndex,
 ): Profile | undefined {
-  return email ? profiles.findByEmail(email) : profiles.findByStudentNumber(studentNumber);
+  if (email) return profiles.findByEmail(email);
+  return (
+    profiles.findByStudentNumber(studentNumber) ?? profiles.findByZeroPaddedNumber(studentNumber)
+  );
 }
 
 function requireStudent(cells: TextsByField, profiles: ProfileIndex): Profile {

@@ -77,7 +77,7 @@ describe('a new enrolment', () => {
   });
 
   it.each([
-    ['24117;PIT2', 'studentNumber', 'Check its leading zeros'],
+    ['999;PIT2', 'studentNumber', 'Nobody has this number'],
     [';PIT2', 'studentNumber', 'email or student number'],
     [';PIT2;;;;anna@x.example', 'email', 'Nobody has this email'],
     ['999;PIT2;;;;giulia@x.example', 'studentNumber', 'whose number is 024117'],
@@ -90,6 +90,20 @@ describe('a new enrolment', () => {
   ])('is refused for the row %s', async (row, field, expectedText) => {
     expect(await importRows(row)).toMatchObject([
       { status: 'refused', field, detail: expect.stringContaining(expectedText) },
+    ]);
+  });
+
+  it('finds a student number that lost its leading zero', async () => {
+    await importRows('24117;PIT2');
+
+    expect(await listRecords('enrolments')).toMatchObject([{ studentId: student.id }]);
+  });
+
+  it('is refused when a number without its zeros fits two students', async () => {
+    await createProfile({ studentNumber: '0024117' });
+
+    expect(await importRows('24117;PIT2')).toMatchObject([
+      { status: 'refused', detail: expect.stringContaining('leading zeros') },
     ]);
   });
 
