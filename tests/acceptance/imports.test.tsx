@@ -60,6 +60,29 @@ it('shows the row, column and cause of a refusal, and writes nothing before conf
   expect(await listRecords('profiles')).toHaveLength(1);
 });
 
+it('shares the refused rows as CSV', async () => {
+  await openImport('People');
+  await chooseFile('E-mail;Nome;Ruolo;Anno\nb@x.example;Luca;studente;7');
+
+  await pressButton('Share refused rows');
+
+  expect(phone.files.shareCsv).toHaveBeenCalledWith(
+    'refused-rows.csv',
+    '\uFEFFRow;Record;Column;Value;Cause\r\n2;Luca;Anno;7;Enter 5 or less.',
+  );
+});
+
+it('returns to the previous screen after the summary', async () => {
+  await openImport('People');
+  await chooseFile(peopleFile);
+  await pressButton('Import 3 rows');
+
+  await pressButton('Done');
+
+  expect(await screen.findByRole('tab', { name: 'Modules' })).toBeOnTheScreen();
+  expect(screen.queryByText('3 rows saved')).not.toBeOnTheScreen();
+});
+
 it('asks for a teacher and imports the study plan', async () => {
   await createTeacher({ fullName: 'Elena Conti' });
   await openImport('Modules');

@@ -92,7 +92,7 @@ test('import of modules and enrolments', async ({ context, page, preview, t }) =
 
   await preview.pressButton(t('common.back'));
   await selectKind({ page, t }, 'enrolments');
-  await chooseFile({ page, preview, t }, 'Iscrizioni.csv', ['Matricola;Codice', '24117;PIT2']);
+  await chooseFile({ page, preview, t }, 'Iscrizioni.csv', ['Matricola;Codice', '099999;PIT2']);
   await preview.waitForText(t('imports.defaults.title'));
   await preview.captureScreen('import-default-year');
   await preview.pressButton(t('people.fields.academicYear'));

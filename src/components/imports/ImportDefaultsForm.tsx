@@ -17,13 +17,13 @@ import { useLocale } from '../../contexts/LocaleContext';
 import { useNow } from '../../hooks/common/useNow';
 import { TeacherField } from '../modules/CatalogueFields';
 import { AcademicYearField } from '../people/AcademicYearField';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { SegmentedField } from '../ui/form/SegmentedField';
 import { Screen } from '../ui/Screen';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
 import { SubmitButton } from '../ui/SubmitButton';
 import { FileHeading } from './FileHeading';
+import { StepCard } from './StepCard';
 
 const SCHEMAS: Record<ImportKind, z.ZodType<ImportDefaults, ImportDefaults>> = {
   people: importDefaultsSchema.pick({ role: true }).required(),
@@ -81,13 +81,13 @@ export function ImportDefaultsForm({
         <Card>
           <FileHeading file={file} />
         </Card>
-        <Card>
-          <AppText role="heading" variant="title">
-            {t(`imports.defaults.${file.kind}`, { count: countRowsNeedingDefault(file) })}
-          </AppText>
-          <AppText color="textSecondary">{t(`imports.defaults.hints.${file.kind}`)}</AppText>
+        <StepCard
+          illustration="imports"
+          title={t(`imports.defaults.${file.kind}`, { count: countRowsNeedingDefault(file) })}
+          message={t(`imports.defaults.hints.${file.kind}`)}
+        >
           <DefaultField kind={file.kind} control={control} />
-        </Card>
+        </StepCard>
       </ScreenScrollView>
     </Screen>
   );

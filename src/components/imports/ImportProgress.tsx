@@ -8,13 +8,13 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
-import { EmptyState } from '../ui/EmptyState';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
 import { SubmitButton } from '../ui/SubmitButton';
 import { FileHeading } from './FileHeading';
+import { StepCard } from './StepCard';
 
 interface ImportProgressProps {
   name: 'checking' | 'importing';
@@ -59,6 +59,12 @@ export function ImportProgress({
       <ScreenScrollView>
         <Card>
           <FileHeading file={file} />
+        </Card>
+        <StepCard
+          illustration={status.failure ? 'offline' : 'imports'}
+          title={t(`imports.progress.${textKey}.heading`)}
+          message={t(`imports.progress.${textKey}.note`)}
+        >
           <ProgressBar fraction={fraction} color={status.failure ? 'warning' : 'primary'} />
           <Row accessible aria-live="polite" isJustified>
             <AppText variant="caption" color="textSecondary">
@@ -66,12 +72,7 @@ export function ImportProgress({
             </AppText>
             <AppText variant="captionStrong">{Math.floor(fraction * 100)}%</AppText>
           </Row>
-        </Card>
-        <EmptyState
-          illustration={status.failure ? 'offline' : 'imports'}
-          title={t(`imports.progress.${textKey}.heading`)}
-          message={t(`imports.progress.${textKey}.note`)}
-        />
+        </StepCard>
       </ScreenScrollView>
       {isStopSheetOpen && (
         <ConfirmationSheet

@@ -62,12 +62,14 @@ export function ImportSetup({ kind, onKindChange, onParsed }: ImportSetupProps):
       }
       footer={
         <>
-          <FooterNote>
-            {t('imports.setup.limits', {
-              megabytes: MAX_IMPORT_MEGABYTES,
-              rowCount: MAX_IMPORT_ROW_COUNT,
-            })}
-          </FooterNote>
+          {!parsing.failure && (
+            <FooterNote>
+              {t('imports.setup.limits', {
+                megabytes: MAX_IMPORT_MEGABYTES,
+                rowCount: MAX_IMPORT_ROW_COUNT,
+              })}
+            </FooterNote>
+          )}
           <SubmitButton
             status={parsing}
             icon="folder-open-outline"
