@@ -72,7 +72,7 @@ const en = {
     title: 'Archive {{name}}?',
     consequence: {
       modules:
-        'It leaves the pickers, and the plans of students who are not enrolled in it. Its enrolments, lessons and exams stay. You can restore it at any time.',
+        'It can no longer be chosen, and it leaves the plans of students who are not enrolled in it. Its enrolments, lessons and exams stay. You can restore it at any time.',
       rooms:
         'It can no longer be chosen for new lessons and exams. Those already planned keep it. You can restore it at any time.',
       programmes:
@@ -82,7 +82,7 @@ const en = {
     confirm: 'Archive',
     done: '{{name}} archived',
     bannerTitle: 'Archived.',
-    bannerMessage: 'It cannot be chosen until you restore it.',
+    bannerMessage: 'Restore it to use it again.',
     restore: 'Restore',
     restored: '{{name}} restored',
   },
@@ -97,7 +97,6 @@ const en = {
     latestFirst: 'Latest first',
     showEarlier: 'Show earlier passes',
     markPassed: 'Mark as passed',
-    studentNumber: 'No. {{studentNumber}}',
     emptyTitle: 'No students yet',
     emptyMessage: 'Enrolled students see this module’s lessons and can book its exam.',
   },
@@ -105,7 +104,7 @@ const en = {
 
 const it: typeof en = {
   title: 'Corsi',
-  overline: 'Offerta formativa',
+  overline: 'Catalogo',
   import: 'Importa corsi',
   lists: {
     modules: {
@@ -212,7 +211,6 @@ const it: typeof en = {
     latestFirst: 'Dal più recente',
     showEarlier: 'Mostra i precedenti',
     markPassed: 'Segna come superato',
-    studentNumber: 'Matr. {{studentNumber}}',
     emptyTitle: 'Ancora nessuno studente',
     emptyMessage: 'Gli iscritti vedono le lezioni del corso e possono prenotarne l’esame.',
   },

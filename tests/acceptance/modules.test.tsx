@@ -114,6 +114,16 @@ it('lists an archived room under Archived', async () => {
   expect(await screen.findByRole('heading', { name: 'Archived' })).toBeOnTheScreen();
 });
 
+it('offers enrolment again once an archived module is restored', async () => {
+  await createModule({ isArchived: true });
+  await openCatalogue('Modules');
+  await pressButton(/^Pittura 2/);
+
+  await pressButton('Restore');
+
+  expect(await screen.findByRole('button', { name: 'Enrol students' })).toBeOnTheScreen();
+});
+
 it('marks a student as passed without an exam session', async () => {
   await createEnrolledStudent(await createModule());
   await openCatalogue('Modules');

@@ -49,8 +49,8 @@ export function ModuleForm({ module }: { module: Module | null }): ReactNode {
   return (
     <FormScreen
       form={form}
-      title={module?.title ?? t('modules.moduleForm.create')}
-      overline={t(module ? 'modules.moduleForm.edit' : 'modules.overline')}
+      title={t(module ? 'modules.moduleForm.edit' : 'modules.moduleForm.create')}
+      overline={module?.code ?? t('modules.overline')}
       submitLabel={t('modules.moduleForm.save')}
       footerNote={areCreditsChanged ? t('modules.creditsChangeNote') : undefined}
     >

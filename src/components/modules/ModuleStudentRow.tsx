@@ -10,7 +10,7 @@ import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Row } from '../ui/Row';
 
-export const MARK_PASSED_ICON = 'checkmark-circle-outline';
+export const MARK_PASSED_ICON = 'school-outline';
 
 interface ModuleStudentRowProps extends ModuleStudent {
   onMarkPassed: () => void;
@@ -45,7 +45,7 @@ export function ModuleStudentRow({
       <View style={styles.student}>
         <ListRow
           {...rowProps}
-          subtitle={studentNumber && t('modules.detail.studentNumber', { studentNumber })}
+          subtitle={studentNumber && t('people.studentNumber', { studentNumber })}
         />
       </View>
       <IconButton
