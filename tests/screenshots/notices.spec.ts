@@ -10,6 +10,7 @@ const DRAFT_BODY =
 test('notices of a student', async ({ context, page, preview, t }) => {
   await preview.signIn('Giulia Ferri');
   await preview.openTab('Notices');
+  await preview.waitForText(`${t('notices.categories.course')} · Pittura 2`);
   await preview.captureScreen('notices-feed');
   await preview.pressButton(new RegExp(`^${t('notices.unread')}, Anatomia`));
   await preview.captureScreen('notices-detail-lesson');
