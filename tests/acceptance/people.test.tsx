@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { requireRecord } from '../../backend/src/common/records';
 import { writeRecords } from '../../dev/demo/writeRecords';
+import { ServerClock } from '../../src/services/firebase/ServerClock';
 import { buildTestProfile } from '../support/builders';
 import { callAs } from '../support/callAs';
 import {
@@ -21,7 +22,6 @@ import {
   selectTime,
   typeText,
 } from '../support/interactions';
-import { selectCurrentAcademicYear } from '../support/selectCurrentAcademicYear';
 import { phone } from '../support/TestPhone';
 
 async function openPeople() {
@@ -97,7 +97,8 @@ it('moves a student up once when the first reply is lost', async () => {
   expect(await requireRecord('profiles', student.id)).toMatchObject({ year: 2 });
 });
 
-it('enrols the part of a cohort that the preview counted', async () => {
+it('enrols a cohort in July once the academic year is chosen', async () => {
+  jest.spyOn(ServerClock.prototype, 'getTime').mockReturnValue(parseAcademyTime('2026-07-20'));
   const module = await createModule({ year: 1 });
   await writeRecords({
     programmes: [
@@ -117,8 +118,9 @@ it('enrols the part of a cohort that the preview counted', async () => {
   await pressButton('Enrol and import');
   await pressButton(/Enrol a cohort/);
   await selectOption('Programme', 'Pittura');
-  await selectCurrentAcademicYear();
+  expect(await screen.findByRole('button', { name: 'Enrol 101 students' })).toBeDisabled();
 
+  await selectOption('Academic year', '2026/27');
   await pressButton('Enrol 101 students');
 
   expect(await screen.findByText('101 enrolments added')).toBeOnTheScreen();

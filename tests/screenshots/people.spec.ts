@@ -1,5 +1,6 @@
 import { formatAcademicYear } from '@cavalletto/domain/common/formatDate';
 import { getAcademicYear } from '@cavalletto/domain/common/time';
+import { expect } from '@playwright/test';
 import { test } from '../support/preview';
 
 const ACADEMIC_YEAR = formatAcademicYear(getAcademicYear(Date.now()));
@@ -20,6 +21,13 @@ async function openPerson({ page, preview }, fullName: string) {
 
 test('list and selection', async ({ context, page, preview, t }) => {
   await preview.captureScreen('people-list');
+  await expect(async () => {
+    await preview.scrollDown(3000);
+    await expect(page.getByText('Yuxi Chen')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await preview.captureScreen('people-last-page');
+  await page.getByRole('searchbox').fill('ma');
+  await preview.captureScreen('people-search');
   await page.getByRole('searchbox').fill('zzz');
   await preview.captureScreen('people-no-results');
   await preview.pressButton(t('common.search.showAll'));

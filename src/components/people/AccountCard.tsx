@@ -13,14 +13,17 @@ import { Row } from '../ui/Row';
 export function AccountCard({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const programme = useRecord('programmes', profile.programmeId ?? undefined, 'never');
+  const [localPart, domain] = profile.email.split('@');
   return (
     <Card>
       <Row>
         <Avatar fullName={profile.fullName} />
         <View style={styles.text}>
-          <AppText selectable variant="bodyStrong">
-            {profile.email}
-          </AppText>
+          {/* Two parts, so that a long address wraps at "@" instead of inside a word. */}
+          <View accessible aria-label={profile.email} style={styles.email}>
+            <AppText variant="bodyStrong">{localPart}</AppText>
+            <AppText variant="bodyStrong">@{domain}</AppText>
+          </View>
           <AppText variant="caption" color="textSecondary">
             {t(profile.identitySubject ? 'people.account.signedIn' : 'people.account.notSignedIn')}
           </AppText>
@@ -46,4 +49,7 @@ export function AccountCard({ profile }: { profile: Profile }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1 } });
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+  email: { flexDirection: 'row', flexWrap: 'wrap' },
+});
