@@ -7,7 +7,6 @@ const UNTRANSPILED_PACKAGES = [
   'expo',
   '@expo',
   '@react-navigation',
-  '@shopify/flash-list',
   'firebase/',
   '@firebase',
   'react-error-boundary',

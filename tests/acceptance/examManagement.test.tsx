@@ -1,7 +1,7 @@
 import { DAY_MS, parseAcademyTime } from '@cavalletto/domain/common/time';
-import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { FlatList } from 'react-native';
 import {
   buildPastSchedule,
   callAsStaff,
@@ -42,7 +42,7 @@ async function openRosterAsStaff(stage: string) {
 }
 
 function getExamList() {
-  return screen.UNSAFE_getAllByType(FlashList).at(-1);
+  return screen.UNSAFE_getAllByType(FlatList).at(-1);
 }
 
 function countLoadedExams() {

@@ -1,10 +1,9 @@
 import type { StudentReport } from '@cavalletto/domain/attendance/report';
 import { formatPercentage } from '@cavalletto/domain/attendance/summary';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { Sheet } from '../ui/Sheet';
 import { HeldLessonRow } from './HeldLessonRow';
@@ -37,7 +36,7 @@ export function StudentHistorySheet({ report, onClose }: StudentHistorySheetProp
       overline={`${formatPercentage(percentage)} · ${ratio}`}
       onClose={onClose}
     >
-      <FlashList
+      <FlatList
         data={heldLessons}
         keyExtractor={({ lesson }) => lesson.id}
         ItemSeparatorComponent={Divider}

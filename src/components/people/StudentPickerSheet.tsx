@@ -1,9 +1,9 @@
 import { DEFAULT_PEOPLE_FILTER, type PeopleFilter } from '@cavalletto/domain/people/filter';
 import type { Profile } from '@cavalletto/domain/people/types';
-import { FlashList } from '@shopify/flash-list';
 import { isSubset, union, xor } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { usePeople } from '../../hooks/people/usePeople';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -76,7 +76,7 @@ export function StudentPickerSheet({
           onClear={() => onChange([])}
         />
       )}
-      <FlashList
+      <FlatList
         data={people.data ?? []}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderStudent(item)}
@@ -92,7 +92,7 @@ export function StudentPickerSheet({
           people.isPartial ? <QueryFallback error={people.error} skeleton="rows" /> : null
         }
         onEndReached={people.loadMore}
-        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReachedThreshold={0.5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Illustration } from './Illustration';
 import type { IllustrationName } from './illustrationMotifs';
+
+/** On a shorter screen the full illustration pushes the action out of view. */
+const MIN_REGULAR_HEIGHT = 700;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -16,10 +19,11 @@ interface EmptyStateProps {
 
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const isShortScreen = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
-    <View style={styles.container}>
-      <View style={styles.circle}>
-        <Illustration name={illustration} size={136} />
+    <View style={[styles.container, isShortScreen && styles.shortContainer]}>
+      <View style={[styles.circle, isShortScreen && styles.smallCircle]}>
+        <Illustration name={illustration} size={isShortScreen ? 72 : 136} />
       </View>
       <AppText role="heading" variant="title" align="center">
         {title}
@@ -41,12 +45,14 @@ const useStyles = createStylesHook((colors) =>
       paddingBottom: spacing.xxl,
       paddingHorizontal: spacing.xxl,
     },
+    shortContainer: { paddingTop: spacing.sm },
     circle: {
       marginBottom: spacing.md,
       padding: 26,
       borderRadius: radius.pill,
       backgroundColor: colors.primaryTint,
     },
+    smallCircle: { marginBottom: 0, padding: 14 },
     action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
   }),
 );

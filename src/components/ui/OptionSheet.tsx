@@ -1,8 +1,7 @@
 import { matchesSearch } from '@cavalletto/domain/common/search';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -78,13 +77,13 @@ export function OptionSheet<Value>({
       {isSearchable ? (
         <>
           <SearchBar label={t('common.search.label')} value={searchText} onChange={setSearchText} />
-          <FlashList
+          <FlatList
             data={options.filter(({ label, description = '' }) =>
               matchesSearch(`${label} ${description}`, searchText),
             )}
+            keyExtractor={({ value }) => String(value)}
             renderItem={({ item }) => renderOption(item)}
             ListEmptyComponent={<NoSearchResults onClear={() => setSearchText('')} />}
-            maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
           />
         </>

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, type ReactNode, useContext, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../constants/theme';
@@ -11,6 +11,7 @@ interface ScreenLayout {
   /** Padding that keeps scrolling content clear of the header and the home indicator. */
   contentPadding: { paddingTop: number; paddingBottom: number; paddingHorizontal: number };
   footerHeight: number;
+  handleScroll?: ScrollViewProps['onScroll'];
 }
 
 const ScreenLayoutContext = createContext<ScreenLayout>({
@@ -31,7 +32,7 @@ export interface ScreenProps {
   headerActions?: ReactNode;
   /** Content below the title, on the gradient. */
   headerContent?: ReactNode;
-  /** Makes the first card of the content overlap the header. */
+  /** Makes the first card of the content overlap the header, until it is scrolled. */
   isHeaderOverlapped?: boolean;
   /** The main action, which stays above the keyboard. */
   footer?: ReactNode;
@@ -54,6 +55,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const handleScroll: ScreenLayout['handleScroll'] = ({ nativeEvent }) =>
+    setIsScrolled(nativeEvent.contentOffset.y > spacing.lg);
   const bottomInset = isTab ? 0 : insets.bottom;
   const contentPadding = {
     paddingTop: isHeaderOverlapped ? 0 : radius.header + spacing.lg,
@@ -69,12 +73,13 @@ export function Screen({
         titleAction={titleAction}
         isTab={isTab}
         isOverlapped={isHeaderOverlapped}
+        isBelowContent={isHeaderOverlapped && !isScrolled}
         actions={headerActions}
       >
         {headerContent}
       </ScreenHeader>
       <View style={styles.content}>
-        <ScreenLayoutContext value={{ contentPadding, footerHeight }}>
+        <ScreenLayoutContext value={{ contentPadding, footerHeight, handleScroll }}>
           {children}
         </ScreenLayoutContext>
       </View>

@@ -27,6 +27,7 @@ interface ScreenHeaderProps {
   titleAction?: TitleAction;
   isTab: boolean;
   isOverlapped: boolean;
+  isBelowContent: boolean;
   actions?: ReactNode;
   children?: ReactNode;
 }
@@ -55,6 +56,7 @@ export function ScreenHeader({
   titleAction,
   isTab,
   isOverlapped,
+  isBelowContent,
   actions,
   children,
 }: ScreenHeaderProps): ReactNode {
@@ -67,6 +69,7 @@ export function ScreenHeader({
       style={[
         styles.header,
         isOverlapped && styles.overlapped,
+        isBelowContent && styles.belowContent,
         { paddingTop: Math.max(insets.top + spacing.sm, spacing.xl) },
       ]}
     >
@@ -131,7 +134,8 @@ const useStyles = createStylesHook((colors) =>
       borderBottomLeftRadius: radius.header,
       borderBottomRightRadius: radius.header,
     },
-    overlapped: { zIndex: 0, paddingBottom: radius.header + spacing.lg },
+    overlapped: { paddingBottom: radius.header + spacing.lg },
+    belowContent: { zIndex: 0 },
     titles: { flex: 1 },
     longTitle: { fontSize: 17, lineHeight: 22 },
     avatar: {

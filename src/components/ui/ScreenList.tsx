@@ -1,11 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { OfflineBanner } from './OfflineBanner';
 import { GroupedRow } from './RowGroup';
 import { useScreenLayout } from './Screen';
 import { useRefreshControl } from './useRefreshControl';
+
+/** Fills the tallest phone with the shortest rows. */
+const INITIAL_ENTRY_COUNT = 16;
 
 export interface ListSection<Item> {
   key: string;
@@ -17,7 +19,7 @@ export interface ListSection<Item> {
 interface ScreenListProps<Item> {
   sections: ListSection<Item>[];
   getItemKey: (item: Item) => string;
-  /** Items are recycled, so the rendered component must keep no state of its own. */
+  /** An item is unmounted outside the viewport, so its component must keep no state. */
   renderItem: (item: Item) => ReactNode;
   /** Joins the items of each section into one card. Otherwise each item draws its own card. */
   isGrouped?: boolean;
@@ -60,7 +62,7 @@ export function ScreenList<Item>({
   emptyState,
   onEndReached,
 }: ScreenListProps<Item>): ReactNode {
-  const { contentPadding } = useScreenLayout();
+  const { contentPadding, handleScroll } = useScreenLayout();
   const refreshControl = useRefreshControl();
 
   function renderEntry(entry: ListEntry<Item>): ReactElement {
@@ -74,10 +76,9 @@ export function ScreenList<Item>({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={sections.flatMap((section) => flattenSection(section, getItemKey))}
       keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => entry.type}
       renderItem={({ item: entry }) => renderEntry(entry)}
       ListHeaderComponent={
         <>
@@ -88,8 +89,9 @@ export function ScreenList<Item>({
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
-      // Otherwise an item that arrives at the top stays hidden above the first visible one.
-      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={0.5}
+      initialNumToRender={INITIAL_ENTRY_COUNT}
+      onScroll={handleScroll}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

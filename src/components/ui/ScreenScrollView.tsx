@@ -7,11 +7,13 @@ import { useRefreshControl } from './useRefreshControl';
 
 /** Content of bounded length, with the offline banner and pull to refresh. */
 export function ScreenScrollView({ children }: { children: ReactNode }): ReactNode {
-  const { contentPadding } = useScreenLayout();
+  const { contentPadding, handleScroll } = useScreenLayout();
   const refreshControl = useRefreshControl();
   return (
     <ScrollView
       refreshControl={refreshControl}
+      onScroll={handleScroll}
+      scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentPadding]}
     >

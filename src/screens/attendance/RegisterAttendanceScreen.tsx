@@ -8,9 +8,9 @@ import { LessonLoader } from '../../components/attendance/LessonLoader';
 import { RegistrationResult } from '../../components/attendance/RegistrationResult';
 import { RegistrationSuccess } from '../../components/attendance/RegistrationSuccess';
 import { Button } from '../../components/ui/Button';
+import { FormScrollView } from '../../components/ui/form/FormScrollView';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
-import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
 import { SubmitButton } from '../../components/ui/SubmitButton';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useOwnAttendance } from '../../hooks/attendance/useOwnAttendance';
@@ -69,7 +69,7 @@ function LoadedScreen({ lesson, module }: AccessInput): ReactNode {
     >
       <QueryView query={state} skeleton="detail">
         {({ step, ownAttendance }) => (
-          <ScreenScrollView>
+          <FormScrollView>
             {step === 'entry' && (
               <CodeEntry lesson={lesson} module={module} registration={registration} />
             )}
@@ -81,7 +81,7 @@ function LoadedScreen({ lesson, module }: AccessInput): ReactNode {
               />
             )}
             {step !== 'entry' && step !== 'done' && <Refusal refusal={step} />}
-          </ScreenScrollView>
+          </FormScrollView>
         )}
       </QueryView>
     </Screen>

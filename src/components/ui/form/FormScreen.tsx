@@ -1,34 +1,18 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { spacing } from '../../../constants/theme';
 import type { FormStatus } from '../../../hooks/common/useSubmitForm';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 import { FooterNote } from '../FooterNote';
-import { Screen, type ScreenProps, useScreenLayout } from '../Screen';
+import { Screen, type ScreenProps } from '../Screen';
 import { SubmitButton } from '../SubmitButton';
+import { FormScrollView } from './FormScrollView';
 
 interface FormScreenProps extends Omit<ScreenProps, 'footer'> {
   form: FormStatus;
   submitLabel: string;
   /** States the consequence of saving, above the button. */
   footerNote?: string;
-}
-
-function FormScrollView({ children }: { children: ReactNode }): ReactNode {
-  const { contentPadding, footerHeight } = useScreenLayout();
-  return (
-    <KeyboardAwareScrollView
-      bottomOffset={footerHeight + spacing.xxl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      contentContainerStyle={[styles.content, contentPadding]}
-    >
-      {children}
-    </KeyboardAwareScrollView>
-  );
 }
 
 /** A screen of fields. It closes once `form` is saved, and asks before discarding edits. */
@@ -77,5 +61,3 @@ export function FormScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: spacing.md } });
