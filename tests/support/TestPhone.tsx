@@ -39,6 +39,7 @@ export class TestPhone {
   private readonly appName = randomUUID();
   private backend: Backend | null = null;
   private email = '';
+  private readonly stalledRequestRejecters: ((error: Error) => void)[] = [];
   private networkState: NetworkState = 'online';
   private networkListener: (isOnline: boolean) => void = () => undefined;
 
@@ -63,6 +64,8 @@ export class TestPhone {
   async closeApp() {
     if (!this.backend) return;
     cleanup();
+    // deleteApp waits for Auth's start-up request.
+    this.stalledRequestRejecters.forEach((reject) => reject(new TypeError('App closed')));
     await deleteApp(this.backend.auth.app);
     this.backend = null;
   }
@@ -79,7 +82,7 @@ export class TestPhone {
     globalThis.fetch = {
       online: globalThis.nodeFetch,
       offline: () => Promise.reject(new TypeError('Network request failed')),
-      stalled: () => new Promise(() => undefined),
+      stalled: () => new Promise((_resolve, reject) => this.stalledRequestRejecters.push(reject)),
     }[state];
     if (!this.backend) return;
     await (state === 'online' ? enableNetwork : disableNetwork)(this.backend.firestore);

@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { emulatorEnvironment } from '../../dev/server/emulatorEnvironment';
+import { assertNoMissingIndexes } from './indexes/indexGuard';
 
 Object.assign(process.env, emulatorEnvironment);
 globalThis.fetch = globalThis.nodeFetch;
@@ -28,12 +29,10 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const viewport = { x: 0, y: 0, width: 390, height: 4000 };
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: () => viewport,
-    measureFirstChildLayout: () => viewport,
-    measureItemLayout: () => ({ ...viewport, height: 100 }),
-  };
-});
+jest.mock('firebase/firestore', () =>
+  jest
+    .requireActual('./indexes/indexGuard')
+    .watchClientQueries(jest.requireActual('firebase/firestore')),
+);
+
+afterEach(assertNoMissingIndexes);

@@ -1,10 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { listUnnamedControls } from './accessibleNames';
 
 type Name = string | RegExp;
 
-/** Waits for the enabled control with `role` and `name`, and presses it. */
+/**
+ * Waits for the enabled control with `role` and `name`, and presses it.
+ * Fails if any control on that screen has no accessible name.
+ */
 export async function pressControl(role: string, name: Name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  expect(listUnnamedControls()).toEqual([]);
+  fireEvent.press(control);
 }
 
 export function pressButton(name: Name) {
