@@ -1,19 +1,28 @@
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { createContext, type ReactNode, useCallback, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { Toast, type ToastProps } from '../components/ui/Toast';
 import { playSuccessHaptic } from '../services/device/haptics';
 import { createRequiredContext } from './createRequiredContext';
 
 const TOAST_DURATION_MS = 3500;
 
-type ShowToast = (message: string, tone?: ToastProps['tone']) => void;
+interface ToastContent {
+  message: string;
+  tone: 'success' | 'danger';
+}
+
+type ShowToast = (message: string, tone?: ToastContent['tone']) => void;
 
 const [ToastContext, useToast] = createRequiredContext<ShowToast>('ToastContext');
+const CurrentToastContext = createContext<ToastContent | null>(null);
 
 export { useToast };
 
+export function useCurrentToast(): ToastContent | null {
+  return useContext(CurrentToastContext);
+}
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const [toast, setToast] = useState<ToastProps | null>(null);
+  const [toast, setToast] = useState<ToastContent | null>(null);
 
   const showToast = useCallback<ShowToast>((message, tone = 'success') => {
     setToast({ message, tone });
@@ -29,8 +38,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast {...toast} />}
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
     </ToastContext>
   );
 }

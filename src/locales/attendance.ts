@@ -30,7 +30,7 @@ const en = {
     showCode: 'Show the code',
     take: 'Take attendance',
     openOffline: 'Go online to take attendance',
-    correct: 'Correct',
+    correct: 'Edit list',
     correctLabel: 'Correct attendance',
   },
   record: {
@@ -103,7 +103,7 @@ const en = {
     rotating: 'Getting a new code…',
     offline: 'Go online to get a new code.',
     changesOffline: 'Go online to change attendance.',
-    closed: 'Attendance closed.',
+    closed: 'Attendance closed',
   },
   lesson: {
     overline: 'Lesson',
@@ -130,8 +130,8 @@ const en = {
     },
     reasonHint: 'It is kept with your name and the date.',
     saving: 'Saving…',
-    saved: 'Attendance saved.',
-    corrected: 'Correction saved.',
+    saved: 'Attendance saved',
+    corrected: 'Correction saved',
     failed: 'The change for {{name}} was not confirmed. Try again.',
   },
   module: {
@@ -196,7 +196,7 @@ const it: typeof en = {
     showCode: 'Mostra il codice',
     take: 'Rileva le presenze',
     openOffline: 'Torna online per le presenze',
-    correct: 'Correggi',
+    correct: 'Modifica elenco',
     correctLabel: 'Correggi le presenze',
   },
   record: {
@@ -270,7 +270,7 @@ const it: typeof en = {
     rotating: 'Nuovo codice in arrivo…',
     offline: 'Torna online per avere un nuovo codice.',
     changesOffline: 'Torna online per modificare le presenze.',
-    closed: 'Presenze chiuse.',
+    closed: 'Presenze chiuse',
   },
   lesson: {
     overline: 'Lezione',
@@ -297,8 +297,8 @@ const it: typeof en = {
     },
     reasonHint: 'Resta registrato con il tuo nome e la data.',
     saving: 'Salvataggio…',
-    saved: 'Presenze salvate.',
-    corrected: 'Correzione salvata.',
+    saved: 'Presenze salvate',
+    corrected: 'Correzione salvata',
     failed: 'La modifica per {{name}} non è stata confermata. Riprova.',
   },
   module: {

@@ -163,7 +163,7 @@ it('lets staff correct a pending lesson after the 7 days, with a reason', async 
   await typeText('Reason', 'Paper register');
   await pressButton('Mark present');
 
-  await screen.findByText('Correction saved.');
+  await screen.findByText('Correction saved');
   await waitFor(() => expect(screen.getByRole('switch', { name: 'Giulia Ferri' })).toBeChecked());
   expect(await listRecords('auditEntries')).toMatchObject([{ reason: 'Paper register' }]);
 });

@@ -13,6 +13,7 @@ import {
   openTab,
   pressButton,
   pressControl,
+  renderWholeList,
   selectOption,
   typeText,
 } from '../support/interactions';
@@ -150,6 +151,8 @@ it('reads the 26th pass only with the next page', async () => {
   await writeRecords({ profiles, enrolments });
   await openCatalogue('Modules');
   await pressButton(/^Pittura 2/);
+  await screen.findByText('Student 25');
+  renderWholeList();
   await screen.findByText('Student 1');
   expect(screen.queryByText('Student 0')).toBeNull();
 

@@ -17,6 +17,7 @@ import {
   openTab,
   pressButton,
   pressControl,
+  renderWholeList,
   selectOption,
   typeText,
 } from '../support/interactions';
@@ -54,6 +55,8 @@ describe('feed', () => {
   it('marks the notices of every page as read', async () => {
     await createNotices(22);
     await openNotices(await createProfile());
+    await screen.findByLabelText(/^Unread, Notice 0/);
+    renderWholeList();
     await screen.findByLabelText(/^Unread, Notice 21/);
     await waitForTabName('Notices, 20+ unread');
 

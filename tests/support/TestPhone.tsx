@@ -6,6 +6,7 @@ import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { AppState } from 'react-native';
+import { BrowserOptionPicker } from '../../dev/app/BrowserPickers';
 import { createEmulatorBackend } from '../../dev/app/emulatorBackend';
 import { createFakePushReceiver } from '../../dev/app/fakePushReceiver';
 import { MemoryNotifications } from '../../dev/app/MemoryNotifications';
@@ -15,11 +16,11 @@ import { clearDatabase } from '../../dev/server/clearDatabase';
 import { App } from '../../src/App';
 import type { Backend } from '../../src/services/firebase/backend';
 import type { Services } from '../../src/services/types';
+import { listUnnamedControls } from './accessibleNames';
 import { pressButton } from './interactions';
 import { MemoryStorage } from './MemoryStorage';
 import { STAND_INS_URL } from './outbox';
 import { TestDateTimePicker } from './TestDateTimePicker';
-import { BrowserOptionPicker } from '../../dev/app/BrowserPickers';
 
 /** `stalled` is a network that reports a connection but carries no traffic. */
 type NetworkState = 'online' | 'offline' | 'stalled';
@@ -63,11 +64,13 @@ export class TestPhone {
 
   async closeApp() {
     if (!this.backend) return;
+    const unnamedControls = listUnnamedControls();
     cleanup();
     // deleteApp waits for Auth's start-up request.
     this.stalledRequestRejecters.forEach((reject) => reject(new TypeError('App closed')));
     await deleteApp(this.backend.auth.app);
     this.backend = null;
+    expect(unnamedControls).toEqual([]);
   }
 
   /** Sends `active` to each subscribed listener of the preset's AppState mock. */
@@ -143,7 +146,5 @@ beforeEach(async () => {
   await clearDatabase(DEMO_PROJECT_ID);
 });
 
-afterEach(async () => {
-  await phone.closeApp();
-  await phone.setNetworkState('online');
-});
+afterEach(() => phone.closeApp());
+afterEach(() => phone.setNetworkState('online'));

@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+// TestPhone inspects the last screen of a test before it unmounts the app.
+import '@testing-library/react-native/dont-cleanup-after-each';
 import { configure } from '@testing-library/react-native';
 import { emulatorEnvironment } from '../../dev/server/emulatorEnvironment';
 import { assertNoMissingIndexes } from './indexes/indexGuard';

@@ -46,6 +46,7 @@ export function ExamSearchResults({ searchText, onClear }: ExamSearchResultsProp
   return (
     <ManagedExamList
       exams={exams}
+      searchText={searchText}
       grouping="stage"
       header={
         matchCount > MAX_MODULE_COUNT && (

@@ -19,6 +19,7 @@ interface ManagedExamListProps {
   /** `stage` takes exams ordered earliest first, and puts those awaiting outcomes on top. */
   grouping: 'month' | 'stage';
   header?: ReactNode;
+  searchText?: string;
   emptyState: ReactElement;
 }
 

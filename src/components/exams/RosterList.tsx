@@ -53,6 +53,7 @@ export function RosterList({
   return (
     <ScreenList<RosterItem>
       isGrouped
+      searchText={searchText}
       header={
         !isSearching && <RosterSummaryCard roster={roster}>{sessionActions}</RosterSummaryCard>
       }

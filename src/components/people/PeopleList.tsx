@@ -72,6 +72,7 @@ export function PeopleList({
         </>
       }
       emptyState={<PeopleEmptyState people={people} filter={filter} onChange={onChange} />}
+      searchText={filter.searchText}
       onEndReached={people.loadMore}
     />
   );

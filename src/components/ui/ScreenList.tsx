@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { OfflineBanner } from './OfflineBanner';
@@ -28,6 +28,8 @@ interface ScreenListProps<Item> {
   /** Shown without items: an EmptyState, or a QueryFallback while the items load. */
   emptyState?: ReactElement;
   onEndReached?: () => void;
+  /** The list returns to its top when the text of a search bar above it changes. */
+  searchText?: string;
 }
 
 type ListEntry<Item> = { key: string } & (
@@ -61,9 +63,12 @@ export function ScreenList<Item>({
   footer,
   emptyState,
   onEndReached,
+  searchText,
 }: ScreenListProps<Item>): ReactNode {
   const { contentPadding, handleScroll } = useScreenLayout();
   const refreshControl = useRefreshControl();
+  const list = useRef<FlatList>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchText]);
 
   function renderEntry(entry: ListEntry<Item>): ReactElement {
     if (entry.type === 'header') return <View style={styles.entry}>{entry.header}</View>;
@@ -76,7 +81,8 @@ export function ScreenList<Item>({
   }
 
   return (
-    <FlatList
+    <FlatList<ListEntry<Item>>
+      ref={list}
       data={sections.flatMap((section) => flattenSection(section, getItemKey))}
       keyExtractor={(entry) => entry.key}
       renderItem={({ item: entry }) => renderEntry(entry)}

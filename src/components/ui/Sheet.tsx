@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,8 +7,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../contexts/ThemeContext';
+import { useCurrentToast } from '../../contexts/ToastContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { Toast } from './Toast';
 
 const DISMISS_DISTANCE = 90;
 const TIMING = { duration: MOTION_DURATION_MS };
@@ -36,6 +38,8 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const toast = useCurrentToast();
+  const [toastAtMount] = useState(toast);
   const offset = useSharedValue(useWindowDimensions().height / 2);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, TIMING)), [offset]);
@@ -102,6 +106,7 @@ export function Sheet({
             {Boolean(footer) && <View style={[styles.content, styles.footer]}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
+        {toast !== toastAtMount && <Toast isAboveSheet />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -16,7 +16,7 @@ import { useBookedExam } from '../../hooks/exams/useBookedExams';
 import { useAddToCalendar } from '../../hooks/settings/useAddToCalendar';
 import type { StackScreenProps } from '../../navigation/types';
 
-export function BookingScreen({ route }: StackScreenProps<'Booking'>): ReactNode {
+export function BookingScreen({ route, navigation }: StackScreenProps<'Booking'>): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const bookedExam = useBookedExam(route.params.bookingId);
@@ -57,6 +57,14 @@ export function BookingScreen({ route }: StackScreenProps<'Booking'>): ReactNode
                 />
               </RowGroup>
             )}
+            <RowGroup>
+              <ListRow
+                title={t('booking.seeModule')}
+                subtitle={t('booking.seeModuleHint')}
+                leading={<IconTile icon="layers-outline" />}
+                onPress={() => navigation.navigate('PlanModule', { moduleId: exam.module.id })}
+              />
+            </RowGroup>
             {isCancelling && (
               <CancelBookingSheet exam={exam} onClose={() => setIsCancelling(false)} />
             )}

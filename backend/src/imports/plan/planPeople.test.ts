@@ -53,7 +53,7 @@ describe('new people', () => {
         fullName: 'Özge Şahin',
         role: 'student',
         year: 1,
-        studentNumber: '010003',
+        studentNumber: '025003',
       },
     ]);
   });
