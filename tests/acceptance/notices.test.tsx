@@ -57,6 +57,7 @@ describe('feed', () => {
     await openNotices(await createProfile());
     await screen.findByLabelText(/^Unread, Notice 0/);
     renderWholeList();
+    await pressButton('Show older notices');
     await screen.findByLabelText(/^Unread, Notice 21/);
     await waitForTabName('Notices, 20+ unread');
 
