@@ -1,11 +1,18 @@
 import type { CollectionName, Collections } from '@cavalletto/domain/collections';
 import { commonMessages } from '@cavalletto/domain/common/messages';
-import type { DocumentData, Query, Transaction } from 'firebase-admin/firestore';
+import DataLoader from 'dataloader';
+import type { DocumentData, DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 import { getDatabase, getReference } from './database';
 import { RefusalError } from './RefusalError';
 
+/** Joins the unlocked reads of concurrent calls into one request. It caches nothing. */
+const documentLoader = new DataLoader(
+  (references: readonly DocumentReference[]) => getDatabase().getAll(...references),
+  { cache: false, maxBatchSize: 500, batchScheduleFn: setImmediate },
+);
+
 /**
- * Reads `ids` in one request, with null for each missing document.
+ * Reads `ids`, with null for each missing document.
  * With `transaction` the documents stay locked until it ends.
  */
 export async function findRecords<Name extends CollectionName>(
@@ -15,10 +22,11 @@ export async function findRecords<Name extends CollectionName>(
 ): Promise<(Collections[Name] | null)[]> {
   if (ids.length === 0) return [];
   const references = ids.map((id) => getReference(name, id));
+  const snapshots = await (transaction
+    ? transaction.getAll(...references)
+    : Promise.all(references.map((reference) => documentLoader.load(reference))));
   // `Firestore.getAll` applies converters as `Transaction.getAll` does, but its type omits them.
-  const reader = (transaction ?? getDatabase()) as Pick<Transaction, 'getAll'>;
-  const snapshots = await reader.getAll(...references);
-  return snapshots.map((snapshot) => snapshot.data() ?? null);
+  return snapshots.map((snapshot) => (snapshot.data() ?? null) as Collections[Name] | null);
 }
 
 export async function findRecord<Name extends CollectionName>(

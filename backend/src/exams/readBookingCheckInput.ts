@@ -20,9 +20,9 @@ async function readBookedSession(enrolment: Enrolment | null): Promise<ExamSessi
 }
 
 /**
- * Reads the input of the six checks. It locks the exam session, the module and the student's
- * enrolments. It takes no lock on `seatAvailability`: every booking writes that document, so
- * concurrent bookings that had all read it under lock would deadlock.
+ * Reads the input of the six checks. It locks the exam session and the student's enrolments.
+ * It takes no lock on `seatAvailability`: every booking writes that document, so concurrent
+ * bookings that had all read it under lock would deadlock.
  */
 export async function readBookingCheckInput(
   transaction: Transaction,
@@ -31,7 +31,7 @@ export async function readBookingCheckInput(
   now: number,
 ): Promise<LockedCheckInput> {
   const session = await requireRecord('examSessions', sessionId, transaction);
-  const module = await requireRecord('modules', session.moduleId, transaction);
+  const module = await requireRecord('modules', session.moduleId);
   const enrolmentIds = [module.id, ...module.prerequisiteIds].map((moduleId) =>
     getEnrolmentId(studentId, moduleId),
   );

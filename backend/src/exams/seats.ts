@@ -1,12 +1,19 @@
 import type { Booking } from '@cavalletto/domain/exams/types';
 import { getEnrolmentId } from '@cavalletto/domain/study-plan/enrolment';
 import type { Enrolment } from '@cavalletto/domain/study-plan/types';
-import { difference, range, sample } from 'es-toolkit';
+import { difference, range, sample, Semaphore } from 'es-toolkit';
 import { FieldValue, GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import { getDatabase, getReference, getSeatAssignments } from '../common/database';
 import { findRecord, requireRecord } from '../common/records';
 import type { LockedCheckInput } from './readBookingCheckInput';
 import { removeWaitlistEntry } from './waitlistEntries';
+
+/**
+ * Further requests to this function instance wait in order of arrival. Without a limit they all
+ * pick seats from the same stale list, and most transactions run twice.
+ */
+const MAX_CONCURRENT_TRANSACTION_COUNT = 20;
+const transactionSlots = new Semaphore(MAX_CONCURRENT_TRANSACTION_COUNT);
 
 /** A booking and its enrolment, both read under the lock of the current transaction. */
 export interface LockedBooking {
@@ -26,10 +33,13 @@ export async function runSeatTransaction<Output>(
   operation: (transaction: Transaction) => Promise<Output>,
 ): Promise<Output> {
   while (true) {
+    await transactionSlots.acquire();
     try {
       return await getDatabase().runTransaction(operation);
     } catch (error) {
       if (!isAlreadyExistsError(error)) throw error;
+    } finally {
+      transactionSlots.release();
     }
   }
 }
