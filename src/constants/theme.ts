@@ -131,6 +131,7 @@ export const fontFamilies = {
 export const typography = {
   display: { fontFamily: fontFamilies.serif, fontSize: 30, lineHeight: 36 },
   title: { fontFamily: fontFamilies.serif, fontSize: 22, lineHeight: 28 },
+  smallTitle: { fontFamily: fontFamilies.serif, fontSize: 17, lineHeight: 22 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: fontFamilies.semiBold, fontSize: 15, lineHeight: 21 },

@@ -31,7 +31,6 @@ const en = {
     take: 'Take attendance',
     openOffline: 'Go online to take attendance',
     correct: 'Edit list',
-    correctLabel: 'Correct attendance',
   },
   record: {
     none: 'Not registered',
@@ -197,7 +196,6 @@ const it: typeof en = {
     take: 'Rileva le presenze',
     openOffline: 'Torna online per le presenze',
     correct: 'Modifica elenco',
-    correctLabel: 'Correggi le presenze',
   },
   record: {
     none: 'Nessun dato',

@@ -13,8 +13,6 @@ const en = {
   studentNumber: 'No. {{studentNumber}}',
   studentCount_one: '{{count}} student',
   studentCount_other: '{{count}} students',
-  moduleCount_one: '{{count}} module',
-  moduleCount_other: '{{count}} modules',
   filters: {
     all: 'All',
     student: 'Students',
@@ -70,8 +68,6 @@ const it: typeof en = {
   studentNumber: 'Matr. {{studentNumber}}',
   studentCount_one: '{{count}} studente',
   studentCount_other: '{{count}} studenti',
-  moduleCount_one: '{{count}} corso',
-  moduleCount_other: '{{count}} corsi',
   filters: {
     all: 'Tutti',
     student: 'Studenti',

@@ -7,7 +7,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { writeRecords } from '../../dev/demo/writeRecords';
 import { ScreenList } from '../../src/components/ui/ScreenList';
 import { ServerClock } from '../../src/services/firebase/ServerClock';
-import { buildTestLesson } from '../support/builders';
+import { buildTestLesson, buildTestRoom } from '../support/builders';
 import {
   createBooking,
   createEnrolledStudent,
@@ -238,4 +238,24 @@ it('reads in pages a day of staff that has more lessons than the offline copy ho
   fireEvent(screen.UNSAFE_getByType(ScreenList), 'endReached');
 
   expect(await screen.findByText('200+ lessons')).toBeOnTheScreen();
+});
+
+describe('with more rooms than the office stores offline', () => {
+  beforeEach(async () => {
+    // Firestore returns the first 600 by id.
+    const rooms = range(600).map((index) => buildTestRoom({ id: `a${index}`, name: 'Sala' }));
+    await writeRecords({ rooms: [...rooms, buildTestRoom({ id: 'z', name: 'Gipsoteca' })] });
+    await createLesson(module, { startsAt: TODAY_AT_14, roomId: 'z' });
+    await phone.signIn(await createStaff());
+  });
+
+  it('names the room of a lesson', async () => {
+    expect(await findButton(/^Pittura 2.*Gipsoteca/)).toBeOnTheScreen();
+  });
+
+  it('offers every room in the filter', async () => {
+    await pressButton('Room');
+
+    expect(await screen.findByRole('radio', { name: 'Gipsoteca' })).toBeOnTheScreen();
+  });
 });

@@ -24,7 +24,9 @@ export async function findRecords<Name extends CollectionName>(
   const references = ids.map((id) => getReference(name, id));
   const snapshots = await (transaction
     ? transaction.getAll(...references)
-    : Promise.all(references.map((reference) => documentLoader.load(reference))));
+    : Promise.all(
+        references.map((reference) => documentLoader.load(reference as DocumentReference)),
+      ));
   // `Firestore.getAll` applies converters as `Transaction.getAll` does, but its type omits them.
   return snapshots.map((snapshot) => (snapshot.data() ?? null) as Collections[Name] | null);
 }

@@ -41,7 +41,7 @@ export async function readBookingCheckInput(
     transaction,
   );
   const [history, prerequisiteModules, bookedSession, waitlistEntry] = await Promise.all([
-    enrolment ? readAttendanceHistory(enrolment) : { lessons: [], records: [] },
+    enrolment ? readAttendanceHistory(enrolment, now) : { lessons: [], records: [] },
     requireRecords('modules', module.prerequisiteIds),
     readBookedSession(enrolment),
     findWaitlistEntry(enrolment),

@@ -1,5 +1,5 @@
 import type { CallableInput, CallableOutput } from '@cavalletto/domain/callables';
-import { chooseColorIndex } from '@cavalletto/domain/modules/color';
+import { chooseColorIndex, COLOR_SAMPLE_SIZE } from '@cavalletto/domain/modules/color';
 import { getCollection, getDatabase } from '../common/database';
 import { assertNoEditConflict, isAlreadySaved } from '../common/editConflict';
 import { findRecord, queryRecords } from '../common/records';
@@ -8,7 +8,9 @@ import { assertActiveTeacher, assertUniqueCode, assertValidPrerequisites } from 
 import { listSubstituteTeacherIds, writeModule } from './writeModule';
 
 async function findLeastUsedColorIndex(year: number): Promise<number> {
-  const modules = await queryRecords(getCollection('modules').where('year', '==', year));
+  const modules = await queryRecords(
+    getCollection('modules').where('year', '==', year).limit(COLOR_SAMPLE_SIZE),
+  );
   return chooseColorIndex(year, modules);
 }
 

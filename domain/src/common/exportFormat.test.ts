@@ -1,3 +1,4 @@
+import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { formatCsv, formatFileName } from './exportFormat';
 
@@ -26,9 +27,13 @@ describe('formatCsv', () => {
   it.each(['=1+1', '+39', '-2+3', '@SUM(A1)', ' =1+1', '\t=1+1', '=1+1\nRossi'])(
     'keeps %j from starting a formula',
     (text) => {
-      expect(formatCsv([[text]])).toBe(`\uFEFF"'${text}"`);
+      expect(Papa.parse(formatCsv([[text]]), { delimiter: ';' }).data).toEqual([[`'${text}`]]);
     },
   );
+
+  it.each(['024117', '202400000117'])('keeps every digit of the text %s', (text) => {
+    expect(formatCsv([[text]])).toBe(`\uFEFF"=""${text}"""`);
+  });
 });
 
 describe('formatFileName', () => {

@@ -36,7 +36,6 @@ export function AttendeePreview({ access }: { access: AccessInput }): ReactNode 
             isCompact
             variant="text"
             label={t('attendance.actions.correct')}
-            accessibilityLabel={t('attendance.actions.correctLabel')}
             onPress={openFullList}
           />
         )}

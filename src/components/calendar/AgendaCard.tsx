@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FIXED_FRAME_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../contexts/ThemeContext';
-import { useIsNarrowScreen } from '../../hooks/calendar/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../../hooks/common/useIsNarrowScreen';
 import { AppText } from '../ui/AppText';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { Card } from '../ui/Card';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CalendarMode, CalendarSelection } from '../../hooks/calendar/useCalendarSelection';
-import { useIsNarrowScreen } from '../../hooks/calendar/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../../hooks/common/useIsNarrowScreen';
 import { IconButton } from '../ui/IconButton';
 import { SegmentedControl } from '../ui/SegmentedControl';
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsNarrowScreen } from '../../hooks/calendar/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../../hooks/common/useIsNarrowScreen';
 import { useLessonFilterOptions } from '../../hooks/calendar/useLessonFilterOptions';
 import type { LessonFilter } from '../../services/calendar/lessonQueries';
 import { Chip } from '../ui/ChipBar';
@@ -24,8 +24,8 @@ interface LessonFilterBarProps {
 export function LessonFilterBar({ filter, onChange }: LessonFilterBarProps): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowScreen();
-  const options = useLessonFilterOptions();
   const [openField, setOpenField] = useState<LessonFilter['field'] | null>(null);
+  const options = useLessonFilterOptions(filter?.field ?? openField);
 
   if (filter) {
     const option = options[filter.field].find(({ value }) => value === filter.id);

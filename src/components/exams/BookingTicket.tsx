@@ -12,6 +12,7 @@ import { Card } from '../ui/Card';
 import { DateTile } from '../ui/DateTile';
 import { FactGrid } from '../ui/FactGrid';
 import { Row } from '../ui/Row';
+import { Title } from '../ui/Title';
 
 interface BookingTicketProps {
   exam: BookedExam;
@@ -33,7 +34,7 @@ export function BookingTicket({
         <Row>
           <DateTile time={session.startsAt} colorIndex={module.colorIndex} />
           <View style={styles.titles}>
-            <AppText variant="title">{module.title}</AppText>
+            <Title>{module.title}</Title>
             <AppText variant="caption" color="textSecondary">
               {compact([teacherName, t('common.credits', { count: module.credits })]).join(' · ')}
             </AppText>

@@ -60,7 +60,7 @@ export function CohortSummary({ programmeId, preview }: CohortSummaryProps): Rea
         </Row>
         <AppText variant="caption" color="textSecondary">
           {t('people.studentCount', { count: preview.studentCount })} ·{' '}
-          {t('people.moduleCount', { count: preview.modules.length })}
+          {t('modules.moduleCount', { count: preview.modules.length })}
         </AppText>
         {preview.missingCount === 0 && (
           <Banner tone="success" message={t('people.cohort.complete')} />

@@ -1,3 +1,4 @@
+import { joinTitles } from '@cavalletto/domain/modules/titles';
 import { findMissingPrerequisites } from '@cavalletto/domain/study-plan/enrolment';
 import { getModuleState } from '@cavalletto/domain/study-plan/moduleState';
 import type { PlanEntry } from '@cavalletto/domain/study-plan/plan';
@@ -32,9 +33,7 @@ function StateBanner({ entry }: { entry: PlanEntry }): ReactNode {
     );
   }
   if (getModuleState(entry) !== 'locked') return null;
-  const titles = findMissingPrerequisites(prerequisites)
-    .map(({ title }) => title)
-    .join(', ');
+  const titles = joinTitles(findMissingPrerequisites(prerequisites));
   return (
     <Banner
       tone="neutral"

@@ -99,7 +99,7 @@ export function ModuleSelectionField({ control }: EnrolmentFieldProps): ReactNod
       name="moduleIds"
       label={t('people.enrol.modules')}
       options={options ?? []}
-      valueText={count > 0 ? t('people.moduleCount', { count }) : undefined}
+      valueText={count > 0 ? t('modules.moduleCount', { count }) : undefined}
       renderSelectedOption={({ value }) => {
         const module = modules.data?.get(value);
         return (

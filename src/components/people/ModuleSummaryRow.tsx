@@ -1,12 +1,9 @@
 import type { Module } from '@cavalletto/domain/modules/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/common/useIsNarrowScreen';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { ModuleTile } from '../ui/ModuleTile';
-
-/** Below this width a tile and a badge together leave too little for a word such as "contemporanea". */
-const MIN_WIDTH_FOR_TILE_AND_TRAILING = 360;
 
 interface ModuleSummaryRowProps extends Omit<ListRowProps, 'title'> {
   module: Module;
@@ -15,9 +12,7 @@ interface ModuleSummaryRowProps extends Omit<ListRowProps, 'title'> {
 /** A module with its tile. The default subtitle is its code and credits. */
 export function ModuleSummaryRow({ module, ...rowProps }: ModuleSummaryRowProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasTile =
-    rowProps.trailing === undefined || width / fontScale >= MIN_WIDTH_FOR_TILE_AND_TRAILING;
+  const hasTile = !useIsNarrowScreen() || rowProps.trailing === undefined;
   return (
     <ListRow
       title={module.title}

@@ -38,7 +38,7 @@ export function TaughtModules({ teacherId }: { teacherId: string }): ReactNode {
     <>
       <SectionHeader
         title={t('people.record.teaches')}
-        caption={t('people.moduleCount', { count: modules.length })}
+        caption={t('modules.moduleCount', { count: modules.length })}
       />
       <RowGroup>
         {modules.map((module) => (

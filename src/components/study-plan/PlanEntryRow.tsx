@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useIsNarrowScreen } from '../../hooks/common/useIsNarrowScreen';
 import type { StackScreenProps } from '../../navigation/types';
 import { ListRow } from '../ui/ListRow';
 import { ModuleTile } from '../ui/ModuleTile';
@@ -37,6 +38,7 @@ function describePrerequisites(entry: PlanEntry, t: TFunction): string | null {
 export function PlanEntryRow({ entry }: { entry: PlanEntry }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const locale = useLocale();
   const navigation = useNavigation<StackScreenProps<'PlanModule'>['navigation']>();
   const { module, enrolment } = entry;
@@ -53,19 +55,19 @@ export function PlanEntryRow({ entry }: { entry: PlanEntry }): ReactNode {
     gradeText,
     ...captions,
   ]);
+  const tile =
+    state === 'locked' ? (
+      <IconTile icon="lock-closed" color={colors.textSecondary} />
+    ) : (
+      <ModuleTile module={module} />
+    );
 
   return (
     <ListRow
       aria-label={uniq(labelParts).join(', ')}
       title={module.title}
       subtitle={captions.join('\n')}
-      leading={
-        state === 'locked' ? (
-          <IconTile icon="lock-closed" color={colors.textSecondary} />
-        ) : (
-          <ModuleTile module={module} />
-        )
-      }
+      leading={!isNarrow && tile}
       trailing={state !== 'not_enrolled' && <ModuleStateBadge entry={entry} />}
       onPress={() => navigation.push('PlanModule', { moduleId: module.id })}
     />

@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Illustration } from './Illustration';
 import type { IllustrationName } from './illustrationMotifs';
+import { useScreenLayout } from './Screen';
 
 /** On a shorter screen the full illustration pushes the action out of view. */
 const MIN_REGULAR_HEIGHT = 700;
@@ -19,9 +20,10 @@ interface EmptyStateProps {
 
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const { isHeaderOverlapped } = useScreenLayout();
   const isShortScreen = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
-    <View style={[styles.container, isShortScreen && styles.shortContainer]}>
+    <View style={[styles.container, isShortScreen && !isHeaderOverlapped && styles.shortContainer]}>
       <View style={[styles.circle, isShortScreen && styles.smallCircle]}>
         <Illustration name={illustration} size={isShortScreen ? 72 : 136} />
       </View>

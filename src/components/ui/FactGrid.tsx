@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 
-const MIN_COLUMN_WIDTHS = { 2: 120, 3: 92 };
+const MIN_COLUMN_WIDTHS = { 2: 112, 3: 80 };
 
 export interface Fact {
   label: string;

@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { typography } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 
 /** A line of secondary text behind a small icon, such as a room or a teacher. */
 export function IconText({ icon, children }: { icon: IconName; children: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row style={styles.row}>
-      <Icon name={icon} size={15} />
+      <View style={[styles.icon, { height: typography.caption.lineHeight * fontScale }]}>
+        <Icon name={icon} size={15} />
+      </View>
       <AppText variant="caption" color="textSecondary">
         {children}
       </AppText>
@@ -16,4 +20,7 @@ export function IconText({ icon, children }: { icon: IconName; children: ReactNo
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: 6 } });
+const styles = StyleSheet.create({
+  row: { columnGap: 6, alignItems: 'flex-start' },
+  icon: { justifyContent: 'center' },
+});

@@ -1,16 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, type ReactNode, useContext, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../contexts/ThemeContext';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type TitleAction } from './ScreenHeader';
 
 interface ScreenLayout {
   /** Padding that keeps scrolling content clear of the header and the home indicator. */
   contentPadding: { paddingTop: number; paddingBottom: number; paddingHorizontal: number };
   footerHeight: number;
+  isHeaderOverlapped?: boolean;
   handleScroll?: ScrollViewProps['onScroll'];
 }
 
@@ -79,19 +80,16 @@ export function Screen({
         {headerContent}
       </ScreenHeader>
       <View style={styles.content}>
-        <ScreenLayoutContext value={{ contentPadding, footerHeight, handleScroll }}>
+        <ScreenLayoutContext
+          value={{ contentPadding, footerHeight, isHeaderOverlapped, handleScroll }}
+        >
           {children}
         </ScreenLayoutContext>
       </View>
       {Boolean(footer) && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
+        <ScreenFooter bottomInset={bottomInset} onHeightChange={setFooterHeight}>
+          {footer}
+        </ScreenFooter>
       )}
     </View>
   );
@@ -102,13 +100,5 @@ const useStyles = createStylesHook((colors) =>
     screen: { flex: 1, backgroundColor: colors.background },
     // The content starts behind the header's rounded corners.
     content: { flex: 1, marginTop: -radius.header },
-    footer: {
-      gap: spacing.md,
-      paddingTop: spacing.md,
-      paddingHorizontal: spacing.lg,
-      borderTopWidth: 1,
-      borderTopColor: colors.border,
-      backgroundColor: colors.surface,
-    },
   }),
 );

@@ -12,9 +12,14 @@ import { GradientBackground } from './GradientBackground';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { Title } from './Title';
 import { Touchable } from './Touchable';
 
-const LONG_TITLE_LENGTH = 32;
+const TITLE_PROPS = {
+  role: 'heading',
+  color: 'onHeader',
+  maxFontSizeMultiplier: FIXED_FRAME_MAX_FONT_SCALE,
+} as const;
 
 export interface TitleAction {
   label: string;
@@ -94,17 +99,15 @@ export function ScreenHeader({
             </AppText>
             {titleAction && <Icon name="chevron-down" size={14} color="onHeaderSecondary" />}
           </Row>
-          <AppText
-            role="heading"
-            variant={isTab ? 'display' : 'title'}
-            color="onHeader"
-            numberOfLines={isTab ? 1 : 5}
-            adjustsFontSizeToFit={isTab}
-            style={title.length > LONG_TITLE_LENGTH && styles.longTitle}
-            maxFontSizeMultiplier={FIXED_FRAME_MAX_FONT_SCALE}
-          >
-            {title}
-          </AppText>
+          {isTab ? (
+            <AppText {...TITLE_PROPS} variant="display" numberOfLines={1} adjustsFontSizeToFit>
+              {title}
+            </AppText>
+          ) : (
+            <Title {...TITLE_PROPS} numberOfLines={5}>
+              {title}
+            </Title>
+          )}
           {titleAction && (
             <Touchable
               aria-label={titleAction.label}
@@ -137,7 +140,6 @@ const useStyles = createStylesHook((colors) =>
     overlapped: { paddingBottom: radius.header + spacing.lg },
     belowContent: { zIndex: 0 },
     titles: { flex: 1 },
-    longTitle: { fontSize: 17, lineHeight: 22 },
     avatar: {
       width: sizes.touchTarget,
       height: sizes.touchTarget,

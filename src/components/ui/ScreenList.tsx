@@ -97,6 +97,8 @@ export function ScreenList<Item>({
       onEndReached={onEndReached}
       onEndReachedThreshold={0.5}
       initialNumToRender={INITIAL_ENTRY_COUNT}
+      // Android's default detaches a search bar in the header as it scrolls, which ends its focus.
+      removeClippedSubviews={false}
       onScroll={handleScroll}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -5,11 +5,17 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MOTION_DURATION_MS, radius, spacing } from '../../constants/theme';
+import {
+  FIXED_FRAME_MAX_FONT_SCALE,
+  MOTION_DURATION_MS,
+  radius,
+  spacing,
+} from '../../constants/theme';
 import { createStylesHook } from '../../contexts/ThemeContext';
 import { useCurrentToast } from '../../contexts/ToastContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { Title } from './Title';
 import { Toast } from './Toast';
 
 const DISMISS_DISTANCE = 90;
@@ -81,9 +87,9 @@ export function Sheet({
                       {overline}
                     </AppText>
                   )}
-                  <AppText role="heading" variant="title">
+                  <Title role="heading" maxFontSizeMultiplier={FIXED_FRAME_MAX_FONT_SCALE}>
                     {title}
-                  </AppText>
+                  </Title>
                 </View>
                 <IconButton
                   icon="close"

@@ -1,11 +1,9 @@
 import { listDays } from '@cavalletto/domain/calendar/agenda';
-import { indexById, type LessonReferences } from '@cavalletto/domain/calendar/describeLesson';
 import type { Lesson } from '@cavalletto/domain/calendar/types';
 import { getDayRange, type TimeRange } from '@cavalletto/domain/common/time';
 import type { ExamSession } from '@cavalletto/domain/exams/types';
 import { uniqBy } from 'es-toolkit';
-import { queryOfflineCopy, queryReferences } from '../../services/calendar/academyQueries';
-import { combineQueries, mapQuery, type QueryState } from '../common/queryState';
+import { queryOfflineCopy } from '../../services/calendar/academyQueries';
 import { useLiveQueries, useLiveQuery } from '../common/useLiveQuery';
 
 // Android reads at most 2 MB from one AsyncStorage value, and a lesson takes about 0.5 KB.
@@ -16,7 +14,6 @@ const MAX_EXAM_SESSION_COUNT = 300;
 interface AcademyOfflineCopy {
   lessons: Lesson[];
   sessions: ExamSession[];
-  references: QueryState<LessonReferences>;
   /** Returns true when `lessons` has every lesson that starts in `range`. */
   coversRange: (range: TimeRange) => boolean;
 }
@@ -34,11 +31,6 @@ export function useAcademyOfflineCopy(range: TimeRange, now: number): AcademyOff
   const sessionCopy = useLiveQuery(
     queryOfflineCopy('examSessions', 'all', range, MAX_EXAM_SESSION_COUNT),
   );
-  const references = combineQueries({
-    modules: mapQuery(useLiveQuery(queryReferences('modules')), indexById),
-    rooms: mapQuery(useLiveQuery(queryReferences('rooms')), indexById),
-    teachers: mapQuery(useLiveQuery(queryReferences('publicProfiles')), indexById),
-  });
 
   function coversDay({ startsAt, endsAt }: TimeRange): boolean {
     return lessonCopies.some(
@@ -52,7 +44,6 @@ export function useAcademyOfflineCopy(range: TimeRange, now: number): AcademyOff
       ({ id }) => id,
     ),
     sessions: sessionCopy.data?.records ?? [],
-    references,
     coversRange: (requestedRange) => listDays(requestedRange).every(coversDay),
   };
 }

@@ -1,19 +1,20 @@
 import { compareText } from '@cavalletto/domain/common/search';
 import { useMemo } from 'react';
 import type { Option } from '../../components/ui/option';
-import { queryReferences } from '../../services/calendar/academyQueries';
 import type { LessonFilter } from '../../services/calendar/lessonQueries';
-import { useLiveQuery } from '../common/useLiveQuery';
+import { useAllReferences } from './useAcademyReferences';
 
 function sortOptions(options: Option<string>[] = []): Option<string>[] {
   return options.sort((first, second) => compareText(first.label, second.label));
 }
 
 /** Unlike a form's options, these work offline and include archived records, which have lessons. */
-export function useLessonFilterOptions(): Record<LessonFilter['field'], Option<string>[]> {
-  const rooms = useLiveQuery(queryReferences('rooms')).data;
-  const people = useLiveQuery(queryReferences('publicProfiles')).data;
-  const modules = useLiveQuery(queryReferences('modules')).data;
+export function useLessonFilterOptions(
+  activeField: LessonFilter['field'] | null,
+): Record<LessonFilter['field'], Option<string>[]> {
+  const rooms = useAllReferences('rooms', activeField === 'roomId');
+  const people = useAllReferences('publicProfiles', activeField === 'teacherId');
+  const modules = useAllReferences('modules', activeField === 'moduleId');
   return useMemo(
     () => ({
       roomId: sortOptions(rooms?.map(({ id, name }) => ({ value: id, label: name }))),

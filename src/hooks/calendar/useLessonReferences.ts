@@ -9,17 +9,20 @@ function listReferringFields(entry: AgendaEntry): Partial<LessonFields>[] {
   return entry.kind === 'lesson' ? [entry.lesson, entry.lesson.previousValues] : [entry.session];
 }
 
+export function listReferencedIds(
+  entries: AgendaEntry[],
+  field: 'moduleId' | 'roomId' | 'teacherId',
+): string[] {
+  return compact(entries.flatMap(listReferringFields).map((values) => values[field]));
+}
+
 /** Follows, by id, the modules, rooms and teachers of `entries`, replaced ones included. */
 export function useLessonReferences(
   entries: AgendaEntry[] | undefined,
 ): QueryState<LessonReferences> {
-  const fields = entries?.flatMap(listReferringFields);
-  const listIds = (name: 'moduleId' | 'roomId' | 'teacherId'): string[] | undefined =>
-    fields && compact(fields.map((values) => values[name]));
-
   return combineQueries({
-    modules: useRecords('modules', listIds('moduleId')),
-    rooms: useRecords('rooms', listIds('roomId')),
-    teachers: useRecords('publicProfiles', listIds('teacherId')),
+    modules: useRecords('modules', entries && listReferencedIds(entries, 'moduleId')),
+    rooms: useRecords('rooms', entries && listReferencedIds(entries, 'roomId')),
+    teachers: useRecords('publicProfiles', entries && listReferencedIds(entries, 'teacherId')),
   });
 }

@@ -20,6 +20,7 @@ import { combineQueries, mapQuery, type QueryState } from '../common/queryState'
 import { useLiveQuery, useLiveQueryStates } from '../common/useLiveQuery';
 import type { CalendarData } from './calendarData';
 import { useAcademyOfflineCopy } from './useAcademyOfflineCopy';
+import { useAcademyReferences, useReferenceRecords } from './useAcademyReferences';
 import { type CalendarSelection, getOfflineRange } from './useCalendarSelection';
 import { type LessonPages, useLessonPages } from './useLessonPages';
 
@@ -65,13 +66,17 @@ export function useStaffCalendar(
   { now, range, week }: CalendarSelection,
   filter: LessonFilter | null,
 ): CalendarData {
-  const { references, ...copy } = useAcademyOfflineCopy(getOfflineRange(now), now);
+  const copy = useAcademyOfflineCopy(getOfflineRange(now), now);
   const isCopied = copy.coversRange(range);
   const queriedPages = useLessonPages(isCopied ? undefined : range, filter);
   const pages: QueryState<LessonPages> = isCopied
     ? { data: { lessons: copy.lessons }, error: null }
     : queriedPages;
   const sessions = useLiveQuery(queryAcademyExamSessions(week)).data ?? copy.sessions;
+  const sessionModules = useReferenceRecords(
+    'modules',
+    filter?.field === 'teacherId' ? sessions.map(({ moduleId }) => moduleId) : [],
+  );
   const markerLessons = useLiveQueryStates(
     listDays(week)
       .filter((day) => !copy.coversRange(day))
@@ -84,7 +89,7 @@ export function useStaffCalendar(
   function listEntries(lessons: Lesson[]): AgendaEntry[] {
     const exams = sessions.map((session) => buildExamEntry(session, null));
     return [...lessons.map(buildLessonEntry), ...exams].filter((entry) =>
-      matchesFilter(entry, filter, references.data?.modules),
+      matchesFilter(entry, filter, sessionModules.data),
     );
   }
 
@@ -95,6 +100,7 @@ export function useStaffCalendar(
   const entries = listStartingIn(listEntries(lessons), loadedRange);
   const isEmpty = pages.data !== undefined && entries.length === 0;
   const nextLesson = useNextLesson(isEmpty ? range.endsAt : undefined, filter, lessons);
+  const references = useAcademyReferences(nextLesson ? [buildLessonEntry(nextLesson)] : entries);
 
   return {
     markers: getDayMarkers(listStartingIn(listEntries([...copy.lessons, ...markerLessons]), week)),

@@ -13,7 +13,7 @@ import type { Persistence } from '../../services/firebase/liveQuery';
 import { combineQueries, mapQuery, type QueryState } from '../common/queryState';
 import { useLiveQueries, useLiveQuery } from '../common/useLiveQuery';
 import { useNow } from '../common/useNow';
-import { useRecordBatches } from './useRecordBatches';
+import { useRecordBatches } from '../common/useRecordBatches';
 
 const PAGE_SIZE = 30;
 const PERIODS = ['upcoming', 'past'] as const;

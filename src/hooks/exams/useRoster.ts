@@ -8,7 +8,7 @@ import { combineQueries, mapQuery, type QueryState } from '../common/queryState'
 import { useLiveQueries } from '../common/useLiveQuery';
 import { useRecord } from '../common/useRecords';
 import { type Exam, useExamDetails } from './useExamDetails';
-import { useRecordBatches } from './useRecordBatches';
+import { useRecordBatches } from '../common/useRecordBatches';
 
 type Students = Map<string, PublicProfile>;
 

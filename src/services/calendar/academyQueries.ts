@@ -7,6 +7,11 @@ import { limit, orderBy, type QueryConstraint, where } from 'firebase/firestore'
 import { createListQuery, createStartsAtFilters, type LiveQuery } from '../firebase/liveQuery';
 import type { LessonFilter } from './lessonQueries';
 
+/** Android reads at most 2 MB from one AsyncStorage value, and the whole cache is one. */
+export const MAX_STORED_REFERENCE_COUNT = 600;
+
+export type ReferenceCollection = 'modules' | 'rooms' | 'publicProfiles';
+
 /** Every record that starts in `range`. */
 export interface OfflineCopy<Model> {
   range: TimeRange;
@@ -88,13 +93,27 @@ export function queryOfflineCopy<Name extends 'lessons' | 'examSessions'>(
   };
 }
 
-/** Every module, room or teacher, stored so that the offline copies have their names. */
-export function queryReferences<Name extends 'modules' | 'rooms' | 'publicProfiles'>(
+function createReferenceFilters(name: ReferenceCollection): QueryConstraint[] {
+  return name === 'publicProfiles' ? [where('role', 'in', ['teacher', 'staff'])] : [];
+}
+
+/** Modules, rooms or teachers, stored so that the offline copies have their names. */
+export function queryStoredReferences<Name extends ReferenceCollection>(
   name: Name,
 ): LiveQuery<Collections[Name][]> {
   return createListQuery(name, {
-    key: ['references'],
+    key: ['storedReferences'],
     persistence: 'always',
-    constraints: name === 'publicProfiles' ? [where('role', 'in', ['teacher', 'staff'])] : [],
+    constraints: [...createReferenceFilters(name), limit(MAX_STORED_REFERENCE_COUNT)],
+  });
+}
+
+export function queryAllReferences<Name extends ReferenceCollection>(
+  name: Name,
+): LiveQuery<Collections[Name][]> {
+  return createListQuery(name, {
+    key: ['allReferences'],
+    persistence: 'never',
+    constraints: createReferenceFilters(name),
   });
 }

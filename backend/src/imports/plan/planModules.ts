@@ -1,6 +1,7 @@
 import { splitModuleCodes } from '@cavalletto/domain/imports/cells';
 import type { Module } from '@cavalletto/domain/modules/types';
 import type { Transaction } from 'firebase-admin/firestore';
+import { COLOR_SAMPLE_SIZE } from '@cavalletto/domain/modules/color';
 import pMap from 'p-map';
 import { getCollection } from '../../common/database';
 import { queryRecords } from '../../common/records';
@@ -12,8 +13,6 @@ import { readModulesByCode } from './readModulesByCode';
 import { TeacherIndex } from './TeacherIndex';
 import type { Chunk, ChunkPlan, RowChange } from './types';
 
-/** Colours are balanced against a sample, so that a chunk's reads do not grow with the catalogue. */
-const COLOR_SAMPLE_SIZE = 200;
 const LESSON_QUERY_CONCURRENCY = 20;
 
 async function readLookups({ rows, pendingCodes, transaction }: Chunk): Promise<ModuleLookups> {

@@ -2,8 +2,8 @@ import type { CollectionName, Collections } from '@cavalletto/domain/collections
 import { MAX_QUERY_DISJUNCTION_COUNT } from '@cavalletto/domain/common/limits';
 import { chunk, uniq } from 'es-toolkit';
 import { createIdListQueries, type Persistence } from '../../services/firebase/liveQuery';
-import { mapQuery, type QueryState } from '../common/queryState';
-import { useLiveQueries } from '../common/useLiveQuery';
+import { mapQuery, type QueryState } from './queryState';
+import { useLiveQueries } from './useLiveQuery';
 
 /**
  * Like `useRecords`, with one listener for each 30 of `ids`. The batches follow the order of
