@@ -1,1 +1,7 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  plugins: [
+    // react-native-calendars imports all of lodash, 146 KB of bytecode, for one function.
+    ['import', { libraryName: 'lodash', libraryDirectory: '', camel2DashComponentName: false }],
+  ],
+};

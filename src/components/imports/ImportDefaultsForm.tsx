@@ -1,4 +1,3 @@
-import { createErrorMap } from '@cavalletto/domain/common/validation';
 import type { ImportKind } from '@cavalletto/domain/imports/columns';
 import { countRowsNeedingDefault } from '@cavalletto/domain/imports/defaults';
 import {
@@ -7,13 +6,13 @@ import {
   type ImportFile,
 } from '@cavalletto/domain/imports/types';
 import { getDefaultAcademicYear } from '@cavalletto/domain/people/enrolmentRules';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { useLocale } from '../../contexts/LocaleContext';
+import { createResolver } from '../../hooks/common/createResolver';
 import { useNow } from '../../hooks/common/useNow';
 import { TeacherField } from '../modules/CatalogueFields';
 import { AcademicYearField } from '../people/AcademicYearField';
@@ -60,7 +59,7 @@ export function ImportDefaultsForm({
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm<ImportDefaults>({
     defaultValues: { role: 'student', academicYear: getDefaultAcademicYear(useNow()) ?? undefined },
-    resolver: zodResolver(SCHEMAS[file.kind], { error: createErrorMap(useLocale()) }),
+    resolver: createResolver(SCHEMAS[file.kind], useLocale()),
   });
   usePreventRemove(true, onDiscard);
 

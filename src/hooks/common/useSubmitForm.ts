@@ -1,5 +1,3 @@
-import { createErrorMap } from '@cavalletto/domain/common/validation';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import {
   type DefaultValues,
@@ -11,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { useLocale } from '../../contexts/LocaleContext';
+import { createResolver } from './createResolver';
 import type { Submission, SubmissionStatus } from './useSubmission';
 
 interface SubmitFormOptions<Values extends FieldValues, Input, Output> {
@@ -46,7 +45,7 @@ export function useSubmitForm<Values extends FieldValues, Input, Output>({
     Input
   >({
     defaultValues,
-    resolver: zodResolver(schema, { error: createErrorMap(locale) }),
+    resolver: createResolver(schema, locale),
   });
 
   async function submitInput(input: Input): Promise<void> {
