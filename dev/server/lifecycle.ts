@@ -11,7 +11,7 @@ export function addCleanup(cleanup: Cleanup): void {
   cleanups.unshift(cleanup);
 }
 
-export const shutDown = once(async (exitCode: number): Promise<void> => {
+const shutDown = once(async (exitCode: number): Promise<void> => {
   for (const cleanup of cleanups) await cleanup();
   process.exit(exitCode);
 });

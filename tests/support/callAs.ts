@@ -12,7 +12,7 @@ export function callAs<Name extends CallableName>(caller: Identified, name: Name
   return handleCall(name, caller.id, input);
 }
 
-export function getRequestExpiry() {
+function getRequestExpiry() {
   return Date.now() + REQUEST_LIFETIME_MS;
 }
 

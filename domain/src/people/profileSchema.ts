@@ -5,7 +5,7 @@ import { createFieldIssue } from '../common/validation';
 import { peopleMessages } from './messages';
 import { ROLES } from './types';
 
-export const MAX_STUDENT_NUMBER_LENGTH = 20;
+const MAX_STUDENT_NUMBER_LENGTH = 20;
 
 /** Text, because leading zeros matter. Uppercased, so that uniqueness ignores case. Blank is null. */
 export const studentNumberSchema = z
