@@ -7,7 +7,6 @@ import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { Toast } from './components/ui/Toast';
 import { fontAssets } from './constants/fonts';
 import { AuthProvider } from './contexts/AuthContext';
 import { LocaleProvider } from './contexts/LocaleContext';
@@ -38,7 +37,6 @@ export function App({ services }: { services: Services }): ReactNode {
                   <NotificationPermissionProvider>
                     <AuthProvider>{(areFontsLoaded || fontError) && <AuthSwitch />}</AuthProvider>
                   </NotificationPermissionProvider>
-                  <Toast />
                 </ToastProvider>
               </LocaleProvider>
             </ThemeProvider>

@@ -12,7 +12,7 @@ const en = {
   examSession: 'Exam session',
   yourBooking: 'Your booking',
   seeModule: 'Open the module',
-  seeModuleHint: 'Other dates, attendance and past attempts',
+  seeModuleHint: 'Other dates, attendance and results',
   book: 'Book',
   bookOffline: 'Go online to book.',
   viewBooking: 'View booking',

@@ -70,7 +70,7 @@ const useStyles = createStylesHook((colors) =>
       justifyContent: 'center',
       borderRadius: radius.tile,
       borderWidth: 1.5,
-      borderColor: colors.border,
+      borderColor: colors.controlBorder,
     },
     selectedOption: { borderColor: colors.primary, backgroundColor: colors.primary },
   }),

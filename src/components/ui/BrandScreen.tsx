@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import { GradientBackground } from './GradientBackground';
 import { Icon, type IconName } from './Icon';
+import { Toast } from './Toast';
 
 const TOOL_ICONS: IconName[] = [
   'color-palette-outline',
@@ -69,7 +70,10 @@ export function BrandScreen({
       <GradientBackground />
       <ToolPattern />
       <SafeAreaView style={styles.screen}>
-        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+        <View style={styles.screen}>
+          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+          <Toast position={{ bottom: spacing.sm }} />
+        </View>
         <View style={styles.footer}>{footer}</View>
       </SafeAreaView>
     </View>

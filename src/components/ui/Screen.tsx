@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactNode, useContext, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import { radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../contexts/ThemeContext';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type TitleAction } from './ScreenHeader';
+import { Toast } from './Toast';
 
 interface ScreenLayout {
   /** Padding that keeps scrolling content clear of the header and the home indicator. */
@@ -54,6 +56,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
@@ -85,6 +88,7 @@ export function Screen({
         >
           {children}
         </ScreenLayoutContext>
+        {isFocused && <Toast position={{ bottom: contentPadding.paddingBottom }} />}
       </View>
       {Boolean(footer) && (
         <ScreenFooter bottomInset={bottomInset} onHeightChange={setFooterHeight}>

@@ -112,7 +112,9 @@ export function Sheet({
             {Boolean(footer) && <View style={[styles.content, styles.footer]}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
-        {toast !== toastAtMount && <Toast isAboveSheet />}
+        {toast !== toastAtMount && (
+          <Toast aria-hidden position={{ top: insets.top + spacing.sm }} />
+        )}
       </GestureHandlerRootView>
     </Modal>
   );

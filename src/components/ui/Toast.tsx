@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../contexts/ThemeContext';
 import { useCurrentToast } from '../../contexts/ToastContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-/** Clears the tab bar, or a footer with one button. */
-const BOTTOM_OFFSET = 88;
+interface ToastProps {
+  /** Distance from one edge of the parent. */
+  position: { top: number } | { bottom: number };
+  'aria-hidden'?: boolean;
+}
 
-/** Displays the current toast. A sheet covers the screen's toast, so it displays its own. */
-export function Toast({ isAboveSheet = false }: { isAboveSheet?: boolean }): ReactNode {
+/** Displays the current toast, if there is one. */
+export function Toast({ position, ...viewProps }: ToastProps): ReactNode {
   const toast = useCurrentToast();
-  const insets = useSafeAreaInsets();
   const styles = useStyles();
   if (!toast) return null;
 
@@ -23,12 +24,8 @@ export function Toast({ isAboveSheet = false }: { isAboveSheet?: boolean }): Rea
     <Animated.View
       entering={FadeInDown.duration(MOTION_DURATION_MS)}
       exiting={FadeOut.duration(MOTION_DURATION_MS)}
-      aria-hidden={isAboveSheet}
-      style={[
-        styles.toast,
-        isFailure && styles.failure,
-        isAboveSheet ? { top: insets.top + spacing.sm } : { bottom: insets.bottom + BOTTOM_OFFSET },
-      ]}
+      {...viewProps}
+      style={[styles.toast, isFailure && styles.failure, position]}
     >
       <Icon name={isFailure ? 'alert-circle' : 'checkmark-circle'} size={20} color="onPrimary" />
       <AppText variant="bodyStrong" color="onPrimary">

@@ -13,7 +13,7 @@ const COLUMNS = ['name', 'studentNumber', 'outcome', 'signature'] as const;
 const STYLES = `
   @page { size: A4; margin: 40pt; @bottom-right { content: counter(page) ' / ' counter(pages); font: 7.5pt sans-serif; } }
   * { box-sizing: border-box; margin: 0; }
-  body { color: ${colors.text}; font: 10pt/1.35 system-ui, Helvetica, sans-serif; overflow-wrap: anywhere; }
+  body { background: ${colors.surface}; color: ${colors.text}; font: 10pt/1.35 system-ui, Helvetica, sans-serif; overflow-wrap: anywhere; }
   header { display: flex; justify-content: space-between; gap: 16pt; padding-bottom: 8pt; border-bottom: 2pt solid ${colors.accent}; }
   header, dt, th, .label { color: ${colors.textSecondary}; font-size: 7.5pt; font-weight: 700; letter-spacing: 0.8pt; text-transform: uppercase; }
   h1 { margin-top: 18pt; color: ${colors.headerStart}; font: 600 25pt/1.15 Georgia, serif; }

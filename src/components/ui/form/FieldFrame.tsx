@@ -49,7 +49,7 @@ const useStyles = createStylesHook((colors) =>
       overflow: 'hidden',
       borderRadius: radius.control,
       borderWidth: 1.5,
-      borderColor: colors.border,
+      borderColor: colors.controlBorder,
       backgroundColor: colors.surface,
     },
     focusedFrame: { borderColor: colors.primary },
