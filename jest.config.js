@@ -25,7 +25,11 @@ function createProject(platform) {
     testEnvironment: '<rootDir>/tests/support/jestEnvironment.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/appSetup.ts'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      // These builds are CommonJS already, and large enough to dominate a cold run.
+      '/node_modules/@firebase/(auth|firestore)/',
+    ],
   };
 }
 

@@ -1,7 +1,14 @@
-import { screen } from '@testing-library/react-native';
-import { difference } from 'es-toolkit';
+import { screen, within } from '@testing-library/react-native';
 
 const CONTROL_ROLES = /^(button|checkbox|link|radio|searchbox|switch|tab)$/;
+/** An icon is also text, but its character is neither a letter nor a digit. */
+const NAME_PATTERN = /[\p{L}\p{N}]/u;
+
+function hasName(control) {
+  const label = control.props['aria-label'] ?? control.props.accessibilityLabel;
+  if (label) return NAME_PATTERN.test(label);
+  return within(control).queryAllByText(NAME_PATTERN, { includeHiddenElements: true }).length > 0;
+}
 
 function describeControl(element) {
   const componentNames = [];
@@ -13,10 +20,9 @@ function describeControl(element) {
 
 /** Returns the component path of each control on the screen that a screen reader cannot name. */
 export function listUnnamedControls() {
-  const unnamedControls = difference(
-    screen.queryAllByRole(CONTROL_ROLES),
-    screen.queryAllByRole(CONTROL_ROLES, { name: /[\p{L}\p{N}]/u }),
-  );
+  const unnamedControls = screen
+    .queryAllByRole(CONTROL_ROLES)
+    .filter((control) => !hasName(control));
   const unnamedInputs = screen.root.findAll(
     ({ type, props }) => type === 'TextInput' && !props['aria-label'],
   );
