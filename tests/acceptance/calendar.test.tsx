@@ -228,10 +228,13 @@ describe('for staff, in a week outside the offline copy', () => {
   });
 });
 
-it('reads in pages a day of staff that has more lessons than the offline copy holds', async () => {
+it.each([
+  ['within', 201],
+  ['beyond', 701],
+])('pages a long day of staff that is %s the offline copy', async (_position, lessonCount) => {
   const roomId = (await createRoom()).id;
   const fields = { moduleId: module.id, teacherId: teacher.id, roomId, startsAt: TODAY_AT_14 };
-  await writeRecords({ lessons: range(701).map(() => buildTestLesson(fields)) });
+  await writeRecords({ lessons: range(lessonCount).map(() => buildTestLesson(fields)) });
   await phone.signIn(await createStaff());
   await screen.findByText('100+ lessons');
 
@@ -251,6 +254,14 @@ describe('with more rooms than the office stores offline', () => {
 
   it('names the room of a lesson', async () => {
     expect(await findButton(/^Pittura 2.*Gipsoteca/)).toBeOnTheScreen();
+  });
+
+  it('shows the lesson at launch on a stalled network', async () => {
+    await findButton(/^Pittura 2.*Gipsoteca/);
+
+    await phone.relaunchFromCache('stalled');
+
+    expect(await findButton(/^Pittura 2/)).toBeOnTheScreen();
   });
 
   it('offers every room in the filter', async () => {

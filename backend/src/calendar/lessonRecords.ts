@@ -1,5 +1,6 @@
-import { indexById, type LessonReferences } from '@cavalletto/domain/calendar/describeLesson';
+import type { LessonReferences } from '@cavalletto/domain/calendar/describeLesson';
 import { listFollowingLessons } from '@cavalletto/domain/calendar/lessonChanges';
+import { indexById } from '@cavalletto/domain/common/indexById';
 import type { EditScope, Lesson, LessonFields } from '@cavalletto/domain/calendar/types';
 import { compact } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';

@@ -29,10 +29,6 @@ export interface LessonFact {
 
 export type LessonFacts = Record<LessonFactName, LessonFact>;
 
-export function indexById<Model extends { id: string }>(records: Model[]): Map<string, Model> {
-  return new Map(records.map((record) => [record.id, record]));
-}
-
 function formatFields(
   fields: LessonFields,
   { modules, rooms, teachers }: LessonReferences,

@@ -1,6 +1,7 @@
 import type { AgendaEntry } from '@cavalletto/domain/calendar/agenda';
-import { indexById, type LessonReferences } from '@cavalletto/domain/calendar/describeLesson';
+import type { LessonReferences } from '@cavalletto/domain/calendar/describeLesson';
 import type { Collections } from '@cavalletto/domain/collections';
+import { indexById } from '@cavalletto/domain/common/indexById';
 import {
   MAX_STORED_REFERENCE_COUNT,
   queryAllReferences,
@@ -8,23 +9,22 @@ import {
   type ReferenceCollection,
 } from '../../services/calendar/academyQueries';
 import { combineQueries, mapQuery, type QueryState } from '../common/queryState';
-import { useIsOnline } from '../common/useIsOnline';
 import { useLiveQuery } from '../common/useLiveQuery';
-import { useRecordBatches } from '../common/useRecordBatches';
+import { useLoadedRecords } from '../common/useRecordBatches';
 import { listReferencedIds } from './useLessonReferences';
 
-/** Returns the stored records by id and, while online, those of `ids` that are not among them. */
+/**
+ * Returns the stored records by id. Those of `ids` that are not stored join them as they arrive, so
+ * that a launch waits for no network.
+ */
 export function useReferenceRecords<Name extends ReferenceCollection>(
   name: Name,
   ids: string[],
 ): QueryState<Map<string, Collections[Name]>> {
-  const isOnline = useIsOnline();
   const stored = mapQuery(useLiveQuery(queryStoredReferences(name)), indexById);
-  const missingIds = ids.filter((id) => isOnline && stored.data?.has(id) === false);
-  return mapQuery(
-    combineQueries({ stored, missing: useRecordBatches(name, missingIds) }),
-    (records) => new Map([...records.stored, ...records.missing]),
-  );
+  const missingIds = ids.filter((id) => stored.data?.has(id) === false);
+  const loadedRecords = indexById(useLoadedRecords(name, missingIds));
+  return mapQuery(stored, (storedRecords) => new Map([...storedRecords, ...loadedRecords]));
 }
 
 /** The modules, rooms and teachers that `entries` of the office's Calendar name. */

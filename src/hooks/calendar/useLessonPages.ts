@@ -1,3 +1,4 @@
+import { listStartingIn } from '@cavalletto/domain/calendar/agenda';
 import type { Lesson } from '@cavalletto/domain/calendar/types';
 import type { TimeRange } from '@cavalletto/domain/common/time';
 import { hashKey } from '@tanstack/react-query';
@@ -9,16 +10,17 @@ import { useLiveQuery } from '../common/useLiveQuery';
 
 const FIRST_PAGE_SIZE = 100;
 
-export interface LessonPages {
+interface LessonPages {
   lessons: Lesson[];
   /** Set while the range can have more lessons. */
   loadMore?: () => void;
 }
 
-/** Follows the earliest lessons of `range`, or nothing when it is undefined. */
+/** Follows the earliest lessons of `range`. With `copiedLessons` it pages those and reads none. */
 export function useLessonPages(
-  range: TimeRange | undefined,
+  range: TimeRange,
   filter: LessonFilter | null,
+  copiedLessons: Lesson[] | undefined,
 ): QueryState<LessonPages> {
   const listKey = hashKey([range, filter]);
   const [extension, setExtension] = useState({ listKey, maxCount: FIRST_PAGE_SIZE });
@@ -26,11 +28,15 @@ export function useLessonPages(
   // A longer query reads the earlier lessons again; doubling keeps that below twice the total.
   const loadMore = (): void => setExtension({ listKey, maxCount: maxCount * 2 });
 
-  return mapQuery(
-    useLiveQuery(range && queryAcademyLessons(range, filter, maxCount)),
-    (lessons) => ({
-      lessons,
-      loadMore: lessons.length === maxCount ? loadMore : undefined,
-    }),
+  const queried = useLiveQuery(
+    copiedLessons ? undefined : queryAcademyLessons(range, filter, maxCount),
   );
+  const page = copiedLessons
+    ? { data: listStartingIn(copiedLessons, range).slice(0, maxCount), error: null }
+    : queried;
+
+  return mapQuery(page, (lessons) => ({
+    lessons,
+    loadMore: lessons.length === maxCount ? loadMore : undefined,
+  }));
 }

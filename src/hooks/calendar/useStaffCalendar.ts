@@ -9,6 +9,7 @@ import {
 } from '@cavalletto/domain/calendar/agenda';
 import type { Lesson } from '@cavalletto/domain/calendar/types';
 import { addDays } from '@cavalletto/domain/common/time';
+import type { ExamSession } from '@cavalletto/domain/exams/types';
 import type { Module } from '@cavalletto/domain/modules/types';
 import {
   queryAcademyExamSessions,
@@ -16,27 +17,30 @@ import {
   queryFirstChangedLesson,
 } from '../../services/calendar/academyQueries';
 import type { LessonFilter } from '../../services/calendar/lessonQueries';
-import { combineQueries, mapQuery, type QueryState } from '../common/queryState';
+import { combineQueries, mapQuery } from '../common/queryState';
 import { useLiveQuery, useLiveQueryStates } from '../common/useLiveQuery';
 import type { CalendarData } from './calendarData';
 import { useAcademyOfflineCopy } from './useAcademyOfflineCopy';
 import { useAcademyReferences, useReferenceRecords } from './useAcademyReferences';
 import { type CalendarSelection, getOfflineRange } from './useCalendarSelection';
-import { type LessonPages, useLessonPages } from './useLessonPages';
+import { useLessonPages } from './useLessonPages';
 
 const NEXT_LESSON_SEARCH_DAY_COUNT = 366;
 /** More than one, because the earliest lessons can be cancelled. */
 const NEXT_LESSON_CANDIDATE_COUNT = 10;
 
+function filterLessons(lessons: Lesson[], filter: LessonFilter | null): Lesson[] {
+  return lessons.filter((lesson) => !filter || lesson[filter.field] === filter.id);
+}
+
 function matchesFilter(
-  entry: AgendaEntry,
+  session: ExamSession,
   filter: LessonFilter | null,
   modules: Map<string, Module> | undefined,
 ): boolean {
   if (!filter) return true;
-  if (entry.kind === 'lesson') return entry.lesson[filter.field] === filter.id;
-  const teacherId = modules?.get(entry.session.moduleId)?.teacherId;
-  return { ...entry.session, teacherId }[filter.field] === filter.id;
+  const teacherId = modules?.get(session.moduleId)?.teacherId;
+  return { ...session, teacherId }[filter.field] === filter.id;
 }
 
 /** Searches `loadedLessons` until the server answers, and nothing while `fromTime` is undefined. */
@@ -52,10 +56,7 @@ function useNextLesson(
   const candidates = useLiveQuery(
     range && queryAcademyLessons(range, filter, NEXT_LESSON_CANDIDATE_COUNT),
   );
-  const loadedCandidates = loadedLessons.filter(
-    (lesson) => !filter || lesson[filter.field] === filter.id,
-  );
-  return range ? findNextLesson(candidates.data ?? loadedCandidates, range.startsAt) : null;
+  return range ? findNextLesson(candidates.data ?? loadedLessons, range.startsAt) : null;
 }
 
 /**
@@ -67,11 +68,9 @@ export function useStaffCalendar(
   filter: LessonFilter | null,
 ): CalendarData {
   const copy = useAcademyOfflineCopy(getOfflineRange(now), now);
+  const copiedLessons = filterLessons(copy.lessons, filter);
   const isCopied = copy.coversRange(range);
-  const queriedPages = useLessonPages(isCopied ? undefined : range, filter);
-  const pages: QueryState<LessonPages> = isCopied
-    ? { data: { lessons: copy.lessons }, error: null }
-    : queriedPages;
+  const pages = useLessonPages(range, filter, isCopied ? copiedLessons : undefined);
   const sessions = useLiveQuery(queryAcademyExamSessions(week)).data ?? copy.sessions;
   const sessionModules = useReferenceRecords(
     'modules',
@@ -87,10 +86,10 @@ export function useStaffCalendar(
   ).flatMap(({ data }) => data ?? []);
 
   function listEntries(lessons: Lesson[]): AgendaEntry[] {
-    const exams = sessions.map((session) => buildExamEntry(session, null));
-    return [...lessons.map(buildLessonEntry), ...exams].filter((entry) =>
-      matchesFilter(entry, filter, sessionModules.data),
-    );
+    const exams = sessions
+      .filter((session) => matchesFilter(session, filter, sessionModules.data))
+      .map((session) => buildExamEntry(session, null));
+    return [...lessons.map(buildLessonEntry), ...exams];
   }
 
   const { lessons = [], loadMore } = pages.data ?? {};
@@ -99,11 +98,15 @@ export function useStaffCalendar(
   const loadedRange = lastLesson ? { ...range, endsAt: lastLesson.startsAt + 1 } : range;
   const entries = listStartingIn(listEntries(lessons), loadedRange);
   const isEmpty = pages.data !== undefined && entries.length === 0;
-  const nextLesson = useNextLesson(isEmpty ? range.endsAt : undefined, filter, lessons);
+  const nextLesson = useNextLesson(
+    isEmpty ? range.endsAt : undefined,
+    filter,
+    isCopied ? copiedLessons : [],
+  );
   const references = useAcademyReferences(nextLesson ? [buildLessonEntry(nextLesson)] : entries);
 
   return {
-    markers: getDayMarkers(listStartingIn(listEntries([...copy.lessons, ...markerLessons]), week)),
+    markers: getDayMarkers(listStartingIn(listEntries([...copiedLessons, ...markerLessons]), week)),
     agenda: mapQuery(combineQueries({ pages, references }), (data) => ({
       entries,
       nextLesson,

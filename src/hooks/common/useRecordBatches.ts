@@ -1,24 +1,42 @@
 import type { CollectionName, Collections } from '@cavalletto/domain/collections';
+import { indexById } from '@cavalletto/domain/common/indexById';
 import { MAX_QUERY_DISJUNCTION_COUNT } from '@cavalletto/domain/common/limits';
 import { chunk, uniq } from 'es-toolkit';
-import { createIdListQueries, type Persistence } from '../../services/firebase/liveQuery';
+import {
+  createIdListQueries,
+  type LiveQuery,
+  type Persistence,
+} from '../../services/firebase/liveQuery';
 import { mapQuery, type QueryState } from './queryState';
-import { useLiveQueries } from './useLiveQuery';
+import { useLiveQueries, useLiveQueryStates } from './useLiveQuery';
 
-/**
- * Like `useRecords`, with one listener for each 30 of `ids`. The batches follow the order of
- * `ids`, so appending an id reads only the last batch again.
- */
+/** The batches follow the order of `ids`, so appending an id reads only the last batch again. */
+function createBatchQueries<Name extends CollectionName>(
+  name: Name,
+  ids: string[],
+  persistence: Persistence,
+): LiveQuery<Collections[Name][]>[] {
+  return chunk(uniq(ids), MAX_QUERY_DISJUNCTION_COUNT).flatMap((batchIds) =>
+    createIdListQueries(name, batchIds, persistence),
+  );
+}
+
+/** Like `useRecords`, with one listener for each 30 of `ids`. */
 export function useRecordBatches<Name extends CollectionName>(
   name: Name,
   ids: string[] | undefined,
   persistence: Persistence = 'never',
 ): QueryState<Map<string, Collections[Name]>> {
-  const batches = useLiveQueries(
-    ids &&
-      chunk(uniq(ids), MAX_QUERY_DISJUNCTION_COUNT).flatMap((batchIds) =>
-        createIdListQueries(name, batchIds, persistence),
-      ),
+  const batches = useLiveQueries(ids && createBatchQueries(name, ids, persistence));
+  return mapQuery(batches, (data) => indexById(data.flat()));
+}
+
+/** Like `useRecordBatches`, but returns the records that have arrived and waits for none. */
+export function useLoadedRecords<Name extends CollectionName>(
+  name: Name,
+  ids: string[],
+): Collections[Name][] {
+  return useLiveQueryStates(createBatchQueries(name, ids, 'never')).flatMap(
+    ({ data }) => data ?? [],
   );
-  return mapQuery(batches, (data) => new Map(data.flat().map((record) => [record.id, record])));
 }
