@@ -1,7 +1,7 @@
 import type { LessonReferences } from '@cavalletto/domain/calendar/describeLesson';
 import { listFollowingLessons } from '@cavalletto/domain/calendar/lessonChanges';
-import { indexById } from '@cavalletto/domain/common/indexById';
 import type { EditScope, Lesson, LessonFields } from '@cavalletto/domain/calendar/types';
+import { indexById } from '@cavalletto/domain/common/indexById';
 import { compact } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getCollection, getReference } from '../common/database';
