@@ -21,8 +21,12 @@ export function AccountCard({ profile }: { profile: Profile }): ReactNode {
         <View style={styles.text}>
           {/* Two parts, so that a long address wraps at "@" instead of inside a word. */}
           <View accessible aria-label={profile.email} style={styles.email}>
-            <AppText variant="bodyStrong">{localPart}</AppText>
-            <AppText variant="bodyStrong">@{domain}</AppText>
+            <AppText variant="bodyStrong" style={styles.emailPart}>
+              {localPart}
+            </AppText>
+            <AppText variant="bodyStrong" style={styles.emailPart}>
+              @{domain}
+            </AppText>
           </View>
           <AppText variant="caption" color="textSecondary">
             {t(profile.identitySubject ? 'people.account.signedIn' : 'people.account.notSignedIn')}
@@ -52,4 +56,5 @@ export function AccountCard({ profile }: { profile: Profile }): ReactNode {
 const styles = StyleSheet.create({
   text: { flex: 1 },
   email: { flexDirection: 'row', flexWrap: 'wrap' },
+  emailPart: { maxWidth: '100%' },
 });

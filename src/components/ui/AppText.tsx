@@ -3,10 +3,18 @@ import { Text, type TextProps } from 'react-native';
 import { type ColorName, typography } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 
+type TextVariant = keyof typeof typography;
+
 const MAX_FONT_SCALE = 2;
+/** Larger variants scale less, as the platforms' own do, so that long words fit on one line. */
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  title: 1.6,
+  heading: 1.85,
+};
 
 export interface AppTextProps extends TextProps {
-  variant?: keyof typeof typography;
+  variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
 }
@@ -21,7 +29,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../constants/theme';
+import { type AccessibilityProps, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FIXED_FRAME_MAX_FONT_SCALE, sizes, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+/** With large text, `trailing` moves below the text rather than leave it narrower than this. */
+const MIN_LARGE_TEXT_WIDTH = 200;
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -25,10 +28,10 @@ export function ListRow({
   hasChevron = Boolean(onPress && !trailing),
   ...accessibilityProps
 }: ListRowProps): ReactNode {
-  const content = (
+  const isLargeText = useWindowDimensions().fontScale > FIXED_FRAME_MAX_FONT_SCALE;
+  const details = (
     <>
-      {leading}
-      <View style={styles.text}>
+      <View style={isLargeText ? styles.largeText : styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         {Boolean(subtitle) && (
           <AppText variant="caption" color="textSecondary">
@@ -36,7 +39,15 @@ export function ListRow({
           </AppText>
         )}
       </View>
-      {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+      {Boolean(trailing) && (
+        <View style={{ maxWidth: isLargeText ? '100%' : '45%' }}>{trailing}</View>
+      )}
+    </>
+  );
+  const content = (
+    <>
+      {leading}
+      {isLargeText ? <View style={styles.wrappingDetails}>{details}</View> : details}
       {hasChevron && <Icon name="chevron-forward" size={18} />}
     </>
   );
@@ -61,5 +72,13 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
-  trailing: { maxWidth: '45%' },
+  largeText: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LARGE_TEXT_WIDTH },
+  wrappingDetails: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
 });
