@@ -107,14 +107,14 @@ it('acceptance 7: exactly one of two simultaneous bookings gets the last seat', 
       sendRequest(),
       bookExam(classmate, session),
     ]);
-    results = [await response.clone().json(), classmateResult];
+    results = [(await response.clone().json()).result, classmateResult];
     return response;
   });
 
   await pressButton(BOOK_BUTTON);
 
   await waitFor(() =>
-    expect(results?.map((result) => result.message ?? 'Booked').sort()).toEqual([
+    expect(results?.map((result) => (result.ok ? 'Booked' : result.message)).sort()).toEqual([
       'Booked',
       'No seats left',
     ]),
