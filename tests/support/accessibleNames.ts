@@ -7,7 +7,7 @@ const NAME_PATTERN = /[\p{L}\p{N}]/u;
 function hasName(control) {
   const label = control.props['aria-label'] ?? control.props.accessibilityLabel;
   if (label) return NAME_PATTERN.test(label);
-  return within(control).queryAllByText(NAME_PATTERN, { includeHiddenElements: true }).length > 0;
+  return within(control).queryAllByText(NAME_PATTERN).length > 0;
 }
 
 function describeControl(element) {
