@@ -1,3 +1,4 @@
+import { CURRENT_DATA_FORMAT } from '../../backend/src/migrateDatabase';
 import { createAttendance } from './attendance';
 import { createModules, createProgramme, createRooms } from './catalogue';
 import { createEnrolments } from './enrolments';
@@ -28,6 +29,7 @@ export function createDemoAcademy(now: number): RecordSet {
   }
 
   return {
+    metadata: [CURRENT_DATA_FORMAT],
     profiles: [createStaffProfile(now), ...createTeachers(now), ...students].map((profile) => ({
       ...profile,
       moduleIds: listModuleIds(profile.id),

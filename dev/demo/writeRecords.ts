@@ -3,6 +3,7 @@ import type { Booking } from '@cavalletto/domain/exams/types';
 import { toPublicProfile } from '@cavalletto/domain/people/profile';
 import { chunk } from 'es-toolkit';
 import { encodeTimes, getDatabase } from '../../backend/src/common/database';
+import { listProfileKeys } from '../../backend/src/people/profileKeys';
 
 const BATCH_SIZE = 500;
 
@@ -20,10 +21,11 @@ function toSeatAssignmentWrite({ id, sessionId, seatNumber }: Booking): Write {
   };
 }
 
-/** Writes `records`, with the public profile of each profile and the seat of each booking. */
+/** Writes `records`, with each profile's public entry and keys, and the seat of each booking. */
 export async function writeRecords(records: RecordSet): Promise<void> {
   const recordsByCollection = {
     publicProfiles: records.profiles?.map(toPublicProfile) ?? [],
+    profileKeys: records.profiles?.flatMap(listProfileKeys) ?? [],
     ...records,
   };
   const seatedBookings = records.bookings?.filter(({ status }) => status !== 'cancelled') ?? [];

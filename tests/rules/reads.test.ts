@@ -17,6 +17,8 @@ it.each([
   ['profiles/deactivatedStudent', ['staff']],
   ['publicProfiles/owner', EMPLOYEES],
   ['publicProfiles/teacher', ACTIVE_PROFILES],
+  ['profileKeys/key', []],
+  ['metadata/dataFormat', []],
   ['programmes/programme', ACTIVE_PROFILES],
   ['modules/painting', ACTIVE_PROFILES],
   ['rooms/room', ACTIVE_PROFILES],

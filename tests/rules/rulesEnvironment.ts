@@ -34,6 +34,8 @@ export const DOCUMENTS = {
   'profiles/deactivatedStudent': PROFILES.deactivatedStudent,
   'publicProfiles/owner': { role: 'student' },
   'publicProfiles/teacher': { role: 'teacher' },
+  'profileKeys/key': { profileId: 'owner' },
+  'metadata/dataFormat': { version: 2 },
   'programmes/programme': { name: 'Pittura' },
   'modules/painting': { teacherId: 'teacher', substituteTeacherIds: ['substitute'] },
   'rooms/room': { name: 'Aula 4' },

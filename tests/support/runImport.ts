@@ -16,7 +16,7 @@ export interface ImportOptions {
 }
 
 async function completeRun(run: ImportRun): Promise<RowResult[]> {
-  while (!run.isComplete) assert.equal(await run.sendNextChunk(), null);
+  while (!run.isComplete) assert.equal(await run.sendNextChunks(), null);
   return run.results;
 }
 

@@ -3,7 +3,8 @@ import { buildProfile } from '@cavalletto/domain/people/profile';
 import { profileFieldsSchema } from '@cavalletto/domain/people/profileSchema';
 import { getDatabase } from '../common/database';
 import { parseInput } from '../common/runCallable';
-import { assertProfilesUnique, findProfilesByField, writeProfile } from './profileRecords';
+import { migrateDatabase } from '../migrateDatabase';
+import { assertProfileUnique, findProfilesByField, writeProfile } from './profileRecords';
 
 /**
  * Creates a staff profile without a caller, for `npm run create-staff`. Returns false when `email`
@@ -16,11 +17,12 @@ export async function ensureStaffProfile(email: string, fullName: string): Promi
     'en',
   );
   const profile = buildProfile({ ...fields, id: randomUUID() }, Date.now());
+  await migrateDatabase();
   return getDatabase().runTransaction(async (transaction) => {
     const [owner] = await findProfilesByField('email', [profile.email], transaction);
     if (owner?.role === 'staff' && owner.isActive) return false;
-    await assertProfilesUnique(transaction, [profile]);
-    writeProfile(transaction, profile);
+    await assertProfileUnique(transaction, profile);
+    writeProfile(transaction, profile, null);
     return true;
   });
 }

@@ -1,45 +1,43 @@
-import { MAX_QUERY_DISJUNCTION_COUNT } from '@cavalletto/domain/common/limits';
 import { peopleMessages } from '@cavalletto/domain/people/messages';
 import { type ProfileFields, toPublicProfile } from '@cavalletto/domain/people/profile';
 import type { Profile } from '@cavalletto/domain/people/types';
-import { chunk, compact, uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
-import { getCollection, getReference } from '../common/database';
-import { queryRecords } from '../common/records';
+import { getReference } from '../common/database';
+import { findRecords } from '../common/records';
 import { RefusalError } from '../common/RefusalError';
+import { getProfileKeyId, type UniqueField, writeProfileKeys } from './profileKeys';
 
-type UniqueField = 'email' | 'studentNumber';
-
-/** With `transaction`, no other writer can take one of `values` until it ends. */
+/**
+ * Reads through `profileKeys`, so `migrateDatabase` must have completed.
+ * With `transaction`, no other writer can take one of `values` until it ends.
+ */
 export async function findProfilesByField(
   field: UniqueField,
   values: string[],
   transaction?: Transaction,
 ): Promise<Profile[]> {
-  const queries = chunk(uniq(values), MAX_QUERY_DISJUNCTION_COUNT).map((valueChunk) =>
-    queryRecords(getCollection('profiles').where(field, 'in', valueChunk), transaction),
-  );
-  return (await Promise.all(queries)).flat();
+  const keyIds = uniq(values).map((value) => getProfileKeyId(field, value));
+  const keys = compact(await findRecords('profileKeys', keyIds, transaction));
+  const profileIds = keys.map(({ profileId }) => profileId);
+  return compact(await findRecords('profiles', profileIds, transaction));
 }
 
 async function findConflictingProfile(
   transaction: Transaction,
   field: UniqueField,
-  profiles: ProfileFields[],
+  profile: ProfileFields,
 ): Promise<Profile | undefined> {
-  const values = compact(profiles.map((profile) => profile[field]));
-  const owners = await findProfilesByField(field, values, transaction);
-  return owners.find((owner) =>
-    profiles.some((profile) => profile[field] === owner[field] && profile.id !== owner.id),
-  );
+  const owners = await findProfilesByField(field, compact([profile[field]]), transaction);
+  return owners.find(({ id }) => id !== profile.id);
 }
 
-/** Refuses when another stored profile has the email or the student number of one of `profiles`. */
-export async function assertProfilesUnique(
+/** Refuses when another stored profile has the email or the student number of `profile`. */
+export async function assertProfileUnique(
   transaction: Transaction,
-  profiles: ProfileFields[],
+  profile: ProfileFields,
 ): Promise<void> {
-  const emailOwner = await findConflictingProfile(transaction, 'email', profiles);
+  const emailOwner = await findConflictingProfile(transaction, 'email', profile);
   if (emailOwner) {
     throw new RefusalError(
       'email_taken',
@@ -47,7 +45,7 @@ export async function assertProfilesUnique(
       'email',
     );
   }
-  const numberOwner = await findConflictingProfile(transaction, 'studentNumber', profiles);
+  const numberOwner = await findConflictingProfile(transaction, 'studentNumber', profile);
   if (numberOwner) {
     throw new RefusalError(
       'student_number_taken',
@@ -57,8 +55,13 @@ export async function assertProfilesUnique(
   }
 }
 
-/** Writes `profile` and its public entry. An existing profile must have been read in `transaction`. */
-export function writeProfile(transaction: Transaction, profile: Profile): void {
+/** Writes `profile`, its public entry and its keys. `stored` must have been read in `transaction`. */
+export function writeProfile(
+  transaction: Transaction,
+  profile: Profile,
+  stored: Profile | null,
+): void {
   transaction.set(getReference('profiles', profile.id), profile);
   transaction.set(getReference('publicProfiles', profile.id), toPublicProfile(profile));
+  writeProfileKeys(transaction, profile, stored);
 }

@@ -104,7 +104,7 @@ it('refuses an archived programme', async () => {
 
 describe.each([
   ['email', 'giulia@accademia.example', 'email_taken'],
-  ['studentNumber', '024158', 'student_number_taken'],
+  ['studentNumber', 'PIT/024158', 'student_number_taken'],
 ])('a unique %s', (field, value, code) => {
   it('is refused when a deactivated profile has it', async () => {
     await createProfile({ fullName: 'Giulia Ferri', isActive: false, [field]: value });
@@ -114,6 +114,18 @@ describe.each([
       field,
       message: expect.stringContaining('Giulia Ferri'),
     });
+  });
+
+  it('is refused after an edit gives it to another profile', async () => {
+    await editProfile(await createProfile(), { [field]: value });
+
+    expect(await addProfile({ [field]: value })).toMatchObject({ code });
+  });
+
+  it('is accepted after its owner changes it', async () => {
+    await editProfile(await createProfile({ [field]: value }), { [field]: `1${value}` });
+
+    expect(await addProfile({ [field]: value })).toMatchObject({ ok: true });
   });
 
   it('goes to one of two concurrent creates', async () => {

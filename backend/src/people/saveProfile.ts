@@ -8,8 +8,9 @@ import { findRecord, requireRecord } from '../common/records';
 import { RefusalError } from '../common/RefusalError';
 import type { CallContext } from '../common/runCallable';
 import { writeAuditEntry } from '../common/writeAuditEntry';
+import { migrateDatabase } from '../migrateDatabase';
 import { assertRoleCanChange } from './assertRoleCanChange';
-import { assertProfilesUnique, writeProfile } from './profileRecords';
+import { assertProfileUnique, writeProfile } from './profileRecords';
 import { revokeUnboundSessions } from './revokeUnboundSessions';
 
 async function assertProgrammeOpen(programmeId: string): Promise<void> {
@@ -36,10 +37,10 @@ function commitProfile(
       await assertProgrammeOpen(fields.programmeId);
     }
     if (stored && stored.role !== fields.role) await assertRoleCanChange(transaction, stored, now);
-    await assertProfilesUnique(transaction, [fields]);
+    await assertProfileUnique(transaction, fields);
 
     const profile = stored ? applyProfileFields(stored, fields, now) : buildProfile(fields, now);
-    writeProfile(transaction, profile);
+    writeProfile(transaction, profile, stored);
     if (stored?.role !== profile.role || stored.email !== profile.email) {
       writeAuditEntry(transaction, context, {
         documentPath: `profiles/${profile.id}`,
@@ -56,6 +57,7 @@ export async function saveProfile(
   context: CallContext,
   input: CallableInput<'saveProfile'>,
 ): Promise<CallableOutput<'saveProfile'>> {
+  await migrateDatabase();
   const profile = await commitProfile(context, input);
   // A retry reaches this too, so it completes a revocation that failed after the commit.
   await revokeUnboundSessions(profile);

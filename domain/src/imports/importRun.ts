@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { chunk, sortBy, uniq } from 'es-toolkit';
 import type { CallableName, CallableRequest, CallableResult } from '../callables';
 import type { Refusal, Result } from '../common/contract';
 import type { ImportKind } from './columns';
@@ -10,6 +10,10 @@ import {
   type RowResult,
 } from './types';
 
+const CONCURRENT_PREVIEW_COUNT = 4;
+/** Adjacent chunks can write the same profile, so concurrent commits would wait for its lock. */
+const CONCURRENT_COMMIT_COUNT = 1;
+
 export type CallFunction = <Name extends CallableName>(
   name: Name,
   input: CallableRequest<Name>,
@@ -20,7 +24,7 @@ type SendChunk = (
   earlierResults: RowResult[],
 ) => Promise<Result<{ results: RowResult[] }>>;
 
-/** Sends rows to the server one chunk at a time, and remembers how far it got. */
+/** Sends rows to the server in chunks, and remembers how far it got. */
 export class ImportRun {
   /** The result of each row sent so far, at that row's index. */
   readonly results: RowResult[] = [];
@@ -28,6 +32,7 @@ export class ImportRun {
   constructor(
     private readonly kind: ImportKind,
     readonly rows: ImportRow[],
+    private readonly concurrentChunkCount: number,
     private readonly sendChunk: SendChunk,
   ) {}
 
@@ -35,13 +40,16 @@ export class ImportRun {
     return this.results.length >= this.rows.length;
   }
 
-  /** After a refusal or a rejection, the next call sends the same chunk again. */
-  async sendNextChunk(): Promise<Refusal | null> {
-    const startIndex = this.results.length;
-    const chunkRows = this.rows.slice(startIndex, startIndex + CHUNK_ROW_COUNTS[this.kind]);
-    const result = await this.sendChunk(chunkRows, this.results);
-    if (!result.ok) return result;
-    this.results.push(...result.results);
+  /** After a refusal or a rejection, the next call starts at the first row without a result. */
+  async sendNextChunks(): Promise<Refusal | null> {
+    const pendingChunks = chunk(this.rows.slice(this.results.length), CHUNK_ROW_COUNTS[this.kind]);
+    const requests = pendingChunks
+      .slice(0, this.concurrentChunkCount)
+      .map((chunkRows) => this.sendChunk(chunkRows, this.results));
+    for (const response of await Promise.all(requests)) {
+      if (!response.ok) return response;
+      this.results.push(...response.results);
+    }
     return null;
   }
 }
@@ -55,7 +63,9 @@ export function createPreviewRun(
   file: ImportFile,
   defaults: ImportDefaults,
 ): ImportRun {
-  return new ImportRun(file.kind, file.rows, (rows, earlierResults) => {
+  // Only a module's result depends on earlier chunks, which can hold its prerequisites.
+  const concurrentChunkCount = file.kind === 'modules' ? 1 : CONCURRENT_PREVIEW_COUNT;
+  return new ImportRun(file.kind, file.rows, concurrentChunkCount, (rows, earlierResults) => {
     const pendingCodes = uniq(rows.flatMap((row) => row.dependencyIndexes ?? []))
       .filter((index) => earlierResults[index]?.status === 'new')
       .flatMap((index) => file.rows[index]?.cells.code ?? []);
@@ -74,6 +84,7 @@ export function createCommitRun(
   return new ImportRun(
     file.kind,
     file.rows.filter(({ rowNumber }) => rowNumbers.has(rowNumber)),
+    CONCURRENT_COMMIT_COUNT,
     (rows) => callFunction('commitImportRows', { kind: file.kind, rows, defaults }),
   );
 }

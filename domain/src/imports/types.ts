@@ -7,7 +7,7 @@ import { IMPORT_FIELDS, IMPORT_KINDS, type ImportKind } from './columns';
 export const CHUNK_ROW_COUNTS: Record<ImportKind, number> = {
   people: MAX_BATCH_PROFILE_COUNT,
   modules: 250,
-  enrolments: 250,
+  enrolments: 500,
 };
 
 export const ROW_STATUSES = ['new', 'updated', 'unchanged', 'refused'] as const;

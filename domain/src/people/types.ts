@@ -32,3 +32,9 @@ export interface Profile {
 }
 
 export type PublicProfile = Pick<Profile, 'id' | 'fullName' | 'role' | 'studentNumber'>;
+
+/** Reserves one email or student number, which `id` encodes, for a profile. */
+export interface ProfileKey {
+  id: string;
+  profileId: string;
+}

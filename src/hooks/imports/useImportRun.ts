@@ -18,7 +18,7 @@ export function useImportRun(run: ImportRun, onComplete: () => void): ImportRunS
 
   async function sendChunks(): Promise<SubmitResult<object>> {
     while (isMounted.current && !run.isComplete) {
-      const refusal = await run.sendNextChunk();
+      const refusal = await run.sendNextChunks();
       if (refusal) return { ...refusal, ok: false };
       setDoneCount(run.results.length);
     }

@@ -14,7 +14,7 @@ function writePerson(
   chunk: Chunk,
   { stored, record }: RowChange<Profile>,
 ): void {
-  writeProfile(transaction, record);
+  writeProfile(transaction, record, stored);
   if (stored) return;
   writeAuditEntry(transaction, chunk, {
     documentPath: `profiles/${record.id}`,
@@ -25,8 +25,10 @@ function writePerson(
 }
 
 export async function planPeople(chunk: Chunk): Promise<ChunkPlan> {
-  const programmes = await queryRecords(getCollection('programmes'));
-  const profiles = await readProfileIndex(chunk);
+  const [programmes, profiles] = await Promise.all([
+    queryRecords(getCollection('programmes')),
+    readProfileIndex(chunk),
+  ]);
   const { results, changes } = await evaluateRows(chunk, (row) =>
     evaluatePerson(chunk, row, profiles, programmes),
   );
