@@ -69,9 +69,13 @@ export function getAcademicYear(time: number): number {
   return date.month() >= SEPTEMBER_MONTH_INDEX ? date.year() : date.year() - 1;
 }
 
+function getAcademicYearStart(academicYear: number): number {
+  return moment.tz([academicYear, SEPTEMBER_MONTH_INDEX, 1], ACADEMY_TIME_ZONE).valueOf();
+}
+
 export function getAcademicYearRange(academicYear: number): TimeRange {
   return {
-    startsAt: parseAcademyTime(`${academicYear}-09-01`),
-    endsAt: parseAcademyTime(`${academicYear + 1}-09-01`),
+    startsAt: getAcademicYearStart(academicYear),
+    endsAt: getAcademicYearStart(academicYear + 1),
   };
 }

@@ -4,6 +4,7 @@ import { studentNumberSchema } from '@cavalletto/domain/people/profileSchema';
 import type { Profile } from '@cavalletto/domain/people/types';
 import { compact, range } from 'es-toolkit';
 import { findProfilesByField } from '../../people/profileRecords';
+import { listValidValues } from './rowChecks';
 import type { Chunk } from './types';
 
 const MAX_DROPPED_ZERO_COUNT = 5;
@@ -37,16 +38,15 @@ export async function readProfileIndex({ rows, transaction }: Chunk): Promise<Pr
   }
 
   function listUnmatchedNumbers(selectedRows: ImportRow[]): string[] {
-    return selectedRows
-      .flatMap(({ cells }) => studentNumberSchema.safeParse(cells.studentNumber).data ?? [])
-      .filter((studentNumber) => !profilesByNumber.has(studentNumber));
+    const cellTexts = selectedRows.map(({ cells }) => cells.studentNumber);
+    return listValidValues(studentNumberSchema, cellTexts).filter(
+      (studentNumber) => !profilesByNumber.has(studentNumber),
+    );
   }
 
   const rowsWithoutEmail = rows.filter(({ cells }) => !cells.email);
-  await loadProfiles(
-    'email',
-    rows.flatMap(({ cells }) => emailSchema.safeParse(cells.email).data ?? []),
-  );
+  const emailTexts = rows.map(({ cells }) => cells.email);
+  await loadProfiles('email', listValidValues(emailSchema, emailTexts));
   await loadProfiles('studentNumber', listUnmatchedNumbers(rows));
   await loadProfiles(
     'studentNumber',

@@ -2,7 +2,7 @@ import type { Locale } from '@cavalletto/domain/common/locale';
 import type { ImportField } from '@cavalletto/domain/imports/columns';
 import { rowMessages } from '@cavalletto/domain/imports/rowMessages';
 import type { ImportRow } from '@cavalletto/domain/imports/types';
-import { pickBy } from 'es-toolkit';
+import { compact, pickBy, uniq } from 'es-toolkit';
 import type * as z from 'zod';
 import { RefusalError } from '../../common/RefusalError';
 import { parseInput } from '../../common/runCallable';
@@ -26,6 +26,15 @@ export function parseCells<Schema extends z.ZodType>(
   locale: Locale,
 ): z.output<Schema> {
   return parseInput(schema, pickBy(cells, Boolean), locale);
+}
+
+/** Returns the distinct values that `schema` parses from `cellTexts`, without blank or invalid ones. */
+export function listValidValues(
+  schema: z.ZodType<string | null>,
+  cellTexts: (string | undefined)[],
+): string[] {
+  const values = uniq(compact(cellTexts)).map((text) => schema.safeParse(text).data);
+  return uniq(compact(values));
 }
 
 /** Runs a form's `assertRule`, and attributes its refusal to the cell in `field`. */
