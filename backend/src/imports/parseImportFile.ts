@@ -7,21 +7,23 @@ import type { CallContext } from '../common/runCallable';
 import { findCyclicRows, orderModuleRows } from './file/moduleOrder';
 import { readTable } from './file/readTable';
 import { findConflictingRows, findRepeatedRows } from './file/repeatedRows';
+import { addModuleIds } from './plan/enrolmentModules';
 import { buildRefusedResult } from './rowResults';
 
 function omitRows(rows: ImportRow[], results: RowResult[]): ImportRow[] {
   return differenceBy(rows, results, ({ rowNumber }) => rowNumber);
 }
 
-function orderRows(rows: ImportRow[], kind: ImportKind): ImportRow[] {
+async function prepareRows(rows: ImportRow[], kind: ImportKind): Promise<ImportRow[]> {
+  if (kind === 'people') return rows;
   if (kind === 'modules') return orderModuleRows(rows);
   // With a student's enrolments together, each chunk reads and writes few profiles.
   const rowsByPerson = groupBy(rows, ({ cells }) => `${cells.email}/${cells.studentNumber}`);
-  return Object.values(rowsByPerson).flat();
+  return addModuleIds(Object.values(rowsByPerson).flat());
 }
 
 /**
- * Reads the file once and applies the checks that need all of its rows. It touches no record: the
+ * Reads the file once and applies the checks that need all of its rows. It writes no record: the
  * app sends the returned rows back in chunks, to `previewImportRows` and `commitImportRows`.
  */
 export async function parseImportFile(
@@ -40,6 +42,6 @@ export async function parseImportFile(
     excludedResults.push(...findCyclicRows(omitRows(rows, excludedResults), locale));
   }
 
-  const orderedRows = orderRows(omitRows(rows, excludedResults), kind);
-  return { file: { kind, fileName, headers, ignoredHeaders, rows: orderedRows, excludedResults } };
+  const preparedRows = await prepareRows(omitRows(rows, excludedResults), kind);
+  return { file: { kind, fileName, headers, ignoredHeaders, rows: preparedRows, excludedResults } };
 }

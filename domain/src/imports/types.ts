@@ -22,6 +22,8 @@ export const importRowSchema = z.object({
   cells: textsByFieldSchema,
   /** Indexes into `ImportFile.rows` of the earlier rows that this row refers to. */
   dependencyIndexes: z.array(z.number().int()).optional(),
+  /** The module that had an enrolment's code when the file was parsed. */
+  moduleId: idSchema.optional(),
 });
 
 export const rowResultSchema = z.object({

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { callAs } from '../../../../tests/support/callAs';
 import {
   createBooking,
   createEnrolment,
@@ -10,6 +11,7 @@ import {
   updateRecord,
 } from '../../../../tests/support/fixtures';
 import { importAs } from '../../../../tests/support/importAs';
+import { runImport } from '../../../../tests/support/runImport';
 import { requireRecord } from '../../common/records';
 
 const HEADER = 'matricola;codice;voto;data;anno accademico;email';
@@ -198,5 +200,24 @@ describe('a passed enrolment', () => {
 
     expect(await importRows(`024117;PIT2;${cells}`)).toMatchObject([expectedResult]);
     expect(await listRecords('enrolments')).toEqual([enrolment]);
+  });
+});
+
+describe('a module code that changes after the file is parsed', () => {
+  async function callAndChangeCode(name, input) {
+    const result = await callAs(staff, name, input);
+    if (name === 'parseImportFile') await updateRecord('modules', module.id, { code: 'PIT3' });
+    return result;
+  }
+
+  it.each([
+    ['PIT2', { status: 'refused', field: 'code' }],
+    ['PIT3', { status: 'new' }],
+  ])('gives a row for %s the result %j', async (code, expectedResult) => {
+    const content = `${HEADER}\n024117;${code};;;2025/26`;
+
+    const results = await runImport(callAndChangeCode, 'enrolments', content);
+
+    expect(results).toMatchObject([expectedResult]);
   });
 });

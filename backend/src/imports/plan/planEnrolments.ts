@@ -9,10 +9,10 @@ import { writeAuditEntry } from '../../common/writeAuditEntry';
 import { writeNewEnrolments } from '../../people/enrolmentRecords';
 import { toPassAuditValue } from '../../people/manualPass';
 import { writePass } from '../../study-plan/passRecords';
+import { findRowModule, readEnrolmentModules } from './enrolmentModules';
 import { type EnrolmentLookups, evaluateEnrolment, findStudent } from './evaluateEnrolment';
 import { evaluateRows } from './evaluateRows';
 import { readProfileIndex } from './profileIndex';
-import { readModulesByCode } from './readModulesByCode';
 import type { Chunk, ChunkPlan, RowChange } from './types';
 
 const PERIOD_FIELDS = ['attendanceStartsAt', 'attendanceEndsAt'] as const;
@@ -20,11 +20,11 @@ const PERIOD_FIELDS = ['attendanceStartsAt', 'attendanceEndsAt'] as const;
 async function readLookups(chunk: Chunk): Promise<EnrolmentLookups> {
   const [profiles, modulesByCode] = await Promise.all([
     readProfileIndex(chunk),
-    readModulesByCode(chunk.rows.map(({ cells }) => cells.code)),
+    readEnrolmentModules(chunk.rows),
   ]);
-  const enrolmentIds = chunk.rows.map(({ cells }) => {
-    const student = findStudent(cells, profiles);
-    const module = modulesByCode.get(cells.code?.toUpperCase() ?? '');
+  const enrolmentIds = chunk.rows.map((row) => {
+    const student = findStudent(row.cells, profiles);
+    const module = findRowModule(row, modulesByCode);
     return student && module && getEnrolmentId(student.id, module.id);
   });
   const enrolments = await findRecords(
