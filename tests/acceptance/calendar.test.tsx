@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS } from '@cavalletto/domain/common/contract';
 import { addDays, HOUR_MS, parseAcademyTime } from '@cavalletto/domain/common/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
@@ -262,6 +263,19 @@ describe('with more rooms than the office stores offline', () => {
     await phone.relaunchFromCache('stalled');
 
     expect(await findButton(/^Pittura 2/)).toBeOnTheScreen();
+  });
+
+  it('offers to try again when the room’s name fails to load', async () => {
+    await findButton(/^Pittura 2.*Gipsoteca/);
+
+    await phone.relaunchFromCache('stalled');
+
+    const retryLabel = await screen.findByText(
+      'Try again',
+      {},
+      { timeout: 2 * REQUEST_TIMEOUT_MS },
+    );
+    expect(retryLabel).toBeOnTheScreen();
   });
 
   it('offers every room in the filter', async () => {

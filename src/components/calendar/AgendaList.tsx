@@ -6,6 +6,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import type { Agenda } from '../../hooks/calendar/calendarData';
 import type { CalendarSelection } from '../../hooks/calendar/useCalendarSelection';
 import { type ListSection, ScreenList } from '../ui/ScreenList';
+import { SectionFallback } from '../ui/SectionFallback';
 import { CalendarExamCard } from './CalendarExamCard';
 import { DayHeading } from './DayHeading';
 import { EmptyAgenda } from './EmptyAgenda';
@@ -22,8 +23,9 @@ interface AgendaListProps {
 
 export function AgendaList({ agenda, selection, toolbar }: AgendaListProps): ReactNode {
   const { colors } = useTheme();
-  const { entries, references, loadMore } = agenda;
+  const { entries, references, referencesError, loadMore } = agenda;
   const { now, mode, range } = selection;
+  const hasHeader = Boolean(toolbar || mode === 'week' || referencesError);
 
   function buildDaySection(day: TimeRange): ListSection<AgendaEntry> {
     const items = listStartingIn(entries, day);
@@ -49,13 +51,12 @@ export function AgendaList({ agenda, selection, toolbar }: AgendaListProps): Rea
         )
       }
       header={
-        mode === 'week' ? (
+        hasHeader && (
           <>
             {toolbar}
-            <WeekStepper selection={selection} />
+            {mode === 'week' && <WeekStepper selection={selection} />}
+            {referencesError && <SectionFallback error={referencesError} />}
           </>
-        ) : (
-          toolbar
         )
       }
       footer={

@@ -8,7 +8,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Row';
-import { SectionFallback } from './SectionFallback';
+import { SectionFallback } from '../ui/SectionFallback';
 
 export function EnrolmentAttendanceCard({ enrolment }: { enrolment: Enrolment }): ReactNode {
   const { t } = useTranslation();

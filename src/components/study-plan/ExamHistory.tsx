@@ -9,7 +9,7 @@ import { BookingStatusBadge } from '../exams/BookingStatusBadge';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { GradeBadge } from './GradeBadge';
-import { SectionFallback } from './SectionFallback';
+import { SectionFallback } from '../ui/SectionFallback';
 
 /** The attempts of `enrolment`, latest first, below any pass recorded without an exam session. */
 export function ExamHistory({ enrolment }: { enrolment: Enrolment }): ReactNode {

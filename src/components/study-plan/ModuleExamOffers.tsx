@@ -7,7 +7,7 @@ import { OfferConfirmationSheet } from '../exams/OfferConfirmationSheet';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
-import { SectionFallback } from './SectionFallback';
+import { SectionFallback } from '../ui/SectionFallback';
 
 export function ModuleExamOffers({ moduleId }: { moduleId: string }): ReactNode {
   const { t } = useTranslation();

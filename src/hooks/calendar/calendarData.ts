@@ -10,6 +10,8 @@ export interface Agenda {
   /** The lesson that an empty day or week points to. */
   nextLesson: Lesson | null;
   references: LessonReferences;
+  /** The reason why `references` is incomplete. */
+  referencesError?: Error | null;
   /** Set while `entries` is only the first part of the day or week. */
   loadMore?: () => void;
 }

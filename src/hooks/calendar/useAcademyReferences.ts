@@ -15,7 +15,7 @@ import { listReferencedIds } from './useLessonReferences';
 
 /**
  * Returns the stored records by id. Those of `ids` that are not stored join them as they arrive, so
- * that a launch waits for no network.
+ * that a launch waits for no network. An error beside data means that some of those are missing.
  */
 export function useReferenceRecords<Name extends ReferenceCollection>(
   name: Name,
@@ -23,8 +23,8 @@ export function useReferenceRecords<Name extends ReferenceCollection>(
 ): QueryState<Map<string, Collections[Name]>> {
   const stored = mapQuery(useLiveQuery(queryStoredReferences(name)), indexById);
   const missingIds = ids.filter((id) => stored.data?.has(id) === false);
-  const loadedRecords = indexById(useLoadedRecords(name, missingIds));
-  return mapQuery(stored, (storedRecords) => new Map([...storedRecords, ...loadedRecords]));
+  const { records, error } = useLoadedRecords(name, missingIds);
+  return stored.data ? { data: new Map([...stored.data, ...indexById(records)]), error } : stored;
 }
 
 /** The modules, rooms and teachers that `entries` of the office's Calendar name. */

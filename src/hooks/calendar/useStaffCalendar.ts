@@ -112,6 +112,7 @@ export function useStaffCalendar(
       nextLesson,
       loadMore,
       references: data.references,
+      referencesError: references.error ?? sessionModules.error,
     })),
   };
 }

@@ -7,7 +7,7 @@ import {
   type LiveQuery,
   type Persistence,
 } from '../../services/firebase/liveQuery';
-import { mapQuery, type QueryState } from './queryState';
+import { combineQueryList, mapQuery, type QueryState } from './queryState';
 import { useLiveQueries, useLiveQueryStates } from './useLiveQuery';
 
 /** The batches follow the order of `ids`, so appending an id reads only the last batch again. */
@@ -35,8 +35,10 @@ export function useRecordBatches<Name extends CollectionName>(
 export function useLoadedRecords<Name extends CollectionName>(
   name: Name,
   ids: string[],
-): Collections[Name][] {
-  return useLiveQueryStates(createBatchQueries(name, ids, 'never')).flatMap(
-    ({ data }) => data ?? [],
-  );
+): { records: Collections[Name][]; error: Error | null } {
+  const batches = useLiveQueryStates(createBatchQueries(name, ids, 'never'));
+  return {
+    records: batches.flatMap(({ data }) => data ?? []),
+    error: combineQueryList(batches).error,
+  };
 }

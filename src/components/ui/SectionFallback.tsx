@@ -4,9 +4,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useRefresh } from '../../hooks/common/useRefresh';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { IconText } from '../ui/IconText';
+import { Button } from './Button';
+import { Card } from './Card';
+import { IconText } from './IconText';
 
 /** The offline, error or loading state of one section, while the rest of its screen has data. */
 export function SectionFallback({ error }: { error: Error | null }): ReactNode {
