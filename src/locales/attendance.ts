@@ -136,9 +136,9 @@ const en = {
   module: {
     average: 'on average',
     threshold: 'The exam on {{date}} needs {{required}}%.',
-    mustAttend_one: 'needs {{count}} more',
-    mustAttend_other: 'needs {{count}} more',
-    unreachable: 'cannot catch up',
+    mustAttend_one: 'Needs {{count}} more',
+    mustAttend_other: 'Needs {{count}} more',
+    unreachable: 'Cannot catch up',
     groups: {
       atRisk: 'At risk',
       attending: 'Attending',
@@ -302,9 +302,9 @@ const it: typeof en = {
   module: {
     average: 'di media',
     threshold: 'Minimo per l’appello di {{date}}: {{required}}%.',
-    mustAttend_one: 'ne serve {{count}}',
-    mustAttend_other: 'ne servono {{count}}',
-    unreachable: 'non recuperabile',
+    mustAttend_one: 'Ne serve {{count}}',
+    mustAttend_other: 'Ne servono {{count}}',
+    unreachable: 'Non recuperabile',
     groups: {
       atRisk: 'A rischio',
       attending: 'In corso',

@@ -11,6 +11,7 @@ const en = {
   scopes: { single: 'This lesson', following: 'This and following' },
   status: {
     scheduled: 'Scheduled',
+    ended: 'Ended',
     now: 'Now',
     changed: 'Changed',
     cancelled: 'Cancelled',
@@ -133,6 +134,7 @@ const it: typeof en = {
   scopes: { single: 'Solo questa', following: 'Anche le successive' },
   status: {
     scheduled: 'In programma',
+    ended: 'Conclusa',
     now: 'In corso',
     changed: 'Modificata',
     cancelled: 'Annullata',
@@ -154,7 +156,7 @@ const it: typeof en = {
       day: 'Nessuna lezione {{weekday}}',
       week: 'Nessuna lezione in settimana',
     },
-    ownNext: 'La tua prossima è {{module}},\n{{day}} alle {{time}}.',
+    ownNext: 'La prossima è {{module}},\n{{day}} alle {{time}}.',
     next: 'La prossima è {{module}},\n{{day}} alle {{time}}.',
     goTo: 'Vai a {{day}}',
     noNext: {

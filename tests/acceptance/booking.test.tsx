@@ -61,6 +61,19 @@ it('frees the seat after Cancel', async () => {
   expect(await screen.findByText('24 of 24 seats left')).toBeOnTheScreen();
 });
 
+it('shows no cancellation deadline on a cancelled booking', async () => {
+  const { student, session } = await createBookableExam();
+  const booking = await createBooking(student, session);
+  await updateRecord('bookings', booking.id, { status: 'cancelled' });
+  await openExams(student);
+  await pressControl('radio', /My bookings/);
+
+  await pressButton(/^Pittura 2/);
+
+  await screen.findByText('Booked on');
+  expect(screen.queryByText('Cancel until')).not.toBeOnTheScreen();
+});
+
 it('shows the student’s own figures in the checklist', async () => {
   const { module, student } = await createBookableExam({ minAttendancePct: 80 });
   await createAttendanceHistory(student, module, { presentCount: 12, heldCount: 16 });

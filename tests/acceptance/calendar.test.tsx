@@ -89,6 +89,15 @@ it('replaces "Now" with "Cancelled" and the reason while Calendar is open', asyn
   expect(await findButton(/Elena Conti, Cancelled, Power cut$/)).toBeOnTheScreen();
 });
 
+it('labels a past lesson "Ended"', async () => {
+  await createLesson(module, { startsAt: NOW - 3 * HOUR_MS });
+  await phone.signIn(student);
+
+  await pressButton(/^Pittura 2/);
+
+  expect(await screen.findByText('Ended')).toBeOnTheScreen();
+});
+
 it('leads from an empty day to the next lesson', async () => {
   await createLesson(module, { startsAt: addDays(TODAY_AT_14, 2) });
   await phone.signIn(student);

@@ -14,7 +14,7 @@ const en = {
 };
 
 const it: typeof en = {
-  required: 'Questo campo è obbligatorio.',
+  required: 'Campo obbligatorio.',
   invalid: 'Questo valore non è valido.',
   email: 'Inserisci un indirizzo email valido.',
   integer: 'Inserisci un numero intero.',

@@ -30,7 +30,7 @@ export function StudentReportRow({ report, onPress }: StudentReportRowProps): Re
       hasChevron={hasHistory}
       leading={<Avatar fullName={student.fullName} />}
       title={student.fullName}
-      subtitle={details.join(' · ')}
+      subtitle={details.join('\n')}
       trailing={
         <AppText variant="heading" color={isAtRisk ? 'danger' : 'text'}>
           {formatPercentage(percentage)}

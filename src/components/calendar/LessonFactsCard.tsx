@@ -80,7 +80,9 @@ export function LessonFactsCard({ details }: { details: LessonDetails }): ReactN
   const { colors } = useTheme();
   const { lesson, module } = details;
   const rows = useFactRows(details);
-  const badges = listLessonBadges(lesson, useNow(), t);
+  const now = useNow();
+  const badges = listLessonBadges(lesson, now, t);
+  const hasEnded = lesson.endsAt <= now;
   const moduleColor = useModuleColor(module?.colorIndex ?? 0);
   const isCancelled = lesson.status === 'cancelled';
   return (
@@ -89,7 +91,12 @@ export function LessonFactsCard({ details }: { details: LessonDetails }): ReactN
         {badges.map((badge) => (
           <Badge key={badge.label} {...badge} />
         ))}
-        {badges.length === 0 && <Badge tone="primary" label={t('calendar.status.scheduled')} />}
+        {badges.length === 0 && (
+          <Badge
+            tone={hasEnded ? 'neutral' : 'primary'}
+            label={t(hasEnded ? 'calendar.status.ended' : 'calendar.status.scheduled')}
+          />
+        )}
         {lesson.seriesId !== null && (
           <Badge tone="neutral" icon="repeat" label={t('calendar.status.weekly')} />
         )}

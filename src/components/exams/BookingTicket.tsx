@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,21 +42,21 @@ export function BookingTicket({
         </Row>
         <FactGrid
           columnCount={2}
-          facts={[
+          facts={compact([
             {
               label: t('booking.facts.when'),
-              value: formatDate(session.startsAt, 'shortDateTime'),
+              value: upperFirst(formatDate(session.startsAt, 'shortDateTime')),
             },
             { label: t('booking.facts.where'), value: room.name },
             {
               label: t('booking.facts.bookedOn'),
               value: formatDate(booking.createdAt, 'dayMonthTime'),
             },
-            {
+            booking.status === 'booked' && {
               label: t('booking.facts.cancelUntil'),
               value: formatDate(session.bookingClosesAt, 'dayMonthTime'),
             },
-          ]}
+          ])}
         />
       </Card>
       {hasStub && (

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatDate } from '../../hooks/common/useFormatDate';
@@ -19,7 +20,7 @@ export function ExamFactsCard({
         facts={[
           {
             label: t('booking.facts.when'),
-            value: formatDate(session.startsAt, 'shortDate'),
+            value: upperFirst(formatDate(session.startsAt, 'shortDate')),
             caption: formatDate(session.startsAt, 'time'),
           },
           {

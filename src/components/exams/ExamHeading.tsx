@@ -1,4 +1,5 @@
 import type { ExamDetails } from '@cavalletto/domain/exams/examNotices';
+import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../ui/AppText';
@@ -30,7 +31,7 @@ export function ExamHeading({
         <View style={styles.text}>
           <AppText variant="heading">{module.title}</AppText>
           <IconText icon="location-outline">
-            {formatDate(session.startsAt, 'weekdayTime')} · {room.name}
+            {upperFirst(formatDate(session.startsAt, 'weekdayTime'))} · {room.name}
           </IconText>
         </View>
         <Icon name="chevron-forward" size={18} />

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +33,7 @@ export function ReminderRow({ exam }: { exam: BookedExam }): ReactNode {
         }
       : {
           title: t(`settings.reminder.${state}`),
-          subtitle: `${formatDate(firesAt, 'shortDateTime')} · ${timing}`,
+          subtitle: `${upperFirst(formatDate(firesAt, 'shortDateTime'))} · ${timing}`,
           leading: <IconTile icon="alarm-outline" />,
         };
   if (state === 'undetermined' || state === 'denied') {

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radius } from '../../constants/theme';
 import type { QueryState } from '../../hooks/common/queryState';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { EmptyState } from './EmptyState';
 import { QueryFallback } from './QueryFallback';
+import { useScreenLayout } from './Screen';
 import { ScreenScrollView } from './ScreenScrollView';
 import type { SkeletonShape } from './Skeleton';
 
@@ -26,13 +29,16 @@ const Freezable = memo(
 function NotFound(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isHeaderOverlapped } = useScreenLayout();
   return (
-    <EmptyState
-      illustration="search"
-      title={t('common.notFound.title')}
-      message={t('common.notFound.message')}
-      action={{ label: t('common.notFound.action'), onPress: () => navigation.goBack() }}
-    />
+    <View style={isHeaderOverlapped && styles.belowHeader}>
+      <EmptyState
+        illustration="search"
+        title={t('common.notFound.title')}
+        message={t('common.notFound.message')}
+        action={{ label: t('common.notFound.action'), onPress: () => navigation.goBack() }}
+      />
+    </View>
   );
 }
 
@@ -59,3 +65,5 @@ export function QueryView<Data>({
     </Freezable>
   );
 }
+
+const styles = StyleSheet.create({ belowHeader: { paddingTop: radius.header } });

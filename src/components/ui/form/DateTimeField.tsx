@@ -1,5 +1,6 @@
 import type { DateStyle } from '@cavalletto/domain/common/formatDate';
 import { parseAcademyTime, toClockTime, toDateKey } from '@cavalletto/domain/common/time';
+import { upperFirst } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -49,7 +50,7 @@ export function DateTimeField<Values extends FieldValues, Input>({
     >
       <FieldButton
         label={label}
-        valueText={formatDate(value, mode === 'date' ? dateStyle : 'time')}
+        valueText={upperFirst(formatDate(value, mode === 'date' ? dateStyle : 'time'))}
         icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
         onPress={() => setIsOpen(true)}
       />
