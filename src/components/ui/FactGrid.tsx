@@ -4,8 +4,6 @@ import { spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 
 const MIN_COLUMN_WIDTHS = { 2: 112, 3: 80 };
-/** Leaves no room for a further column on a wide screen. */
-const MIN_COLUMN_PERCENTAGES = { 2: '40%', 3: '30%' } as const;
 
 export interface Fact {
   label: string;
@@ -15,15 +13,13 @@ export interface Fact {
 
 /** Labelled values in up to `columnCount` columns; fewer on a narrow screen or with large text. */
 export function FactGrid({ facts, columnCount }: { facts: Fact[]; columnCount: 2 | 3 }): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const columnStyle = {
-    flexBasis: MIN_COLUMN_WIDTHS[columnCount] * fontScale,
-    minWidth: MIN_COLUMN_PERCENTAGES[columnCount],
-  };
+  const { width, fontScale } = useWindowDimensions();
+  // The second bound leaves no room for a further column on a wide screen.
+  const flexBasis = Math.max(MIN_COLUMN_WIDTHS[columnCount] * fontScale, width / (columnCount + 1));
   return (
     <View style={styles.grid}>
       {facts.map(({ label, value, caption }) => (
-        <View key={label} accessible style={[styles.fact, columnStyle]}>
+        <View key={label} accessible style={[styles.fact, { flexBasis }]}>
           <AppText variant="overline" color="textSecondary">
             {label}
           </AppText>
