@@ -1,8 +1,10 @@
-import { DAY_MS } from '@cavalletto/domain/common/time';
+import { DAY_MS, SECOND_MS } from '@cavalletto/domain/common/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type Query, QueryClient } from '@tanstack/react-query';
 import {
+  type Persister,
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import type { Firestore } from 'firebase/firestore';
@@ -34,25 +36,34 @@ export async function openProfileCache(
   profileId: string,
 ): Promise<ProfileCache> {
   let isErased = false;
-  const persister = createAsyncStoragePersister({
-    key: `cavalletto.cache.${profileId}`,
-    storage: {
-      getItem: storage.getItem,
-      removeItem: storage.removeItem,
-      // The persister throttles writes, so one can still be pending when the cache is erased.
-      setItem: (key, value) => (isErased ? undefined : storage.setItem(key, value)),
-    },
-  });
+  const createPersister = (throttleTime: number): Persister =>
+    createAsyncStoragePersister({
+      throttleTime,
+      key: `cavalletto.cache.${profileId}`,
+      storage: {
+        getItem: storage.getItem,
+        removeItem: storage.removeItem,
+        // The persister throttles writes, so one can still be pending when the cache is erased.
+        setItem: (key, value) => (isErased ? undefined : storage.setItem(key, value)),
+      },
+    });
   const queryClient = new QueryClient({
     defaultOptions: { queries: { retry: false, gcTime: Infinity } },
   });
-  const options = { queryClient, persister, buster: CACHE_FORMAT_VERSION };
+  const options = {
+    queryClient,
+    persister: createPersister(SECOND_MS),
+    buster: CACHE_FORMAT_VERSION,
+    dehydrateOptions: { shouldDehydrateQuery },
+  };
 
   // The library deletes an unreadable cache before it rejects; the app then starts with an empty one.
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(console.warn);
-  const stopPersisting = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: { shouldDehydrateQuery },
+  const stopPersisting = persistQueryClientSubscribe(options);
+  // The server has no copy of a local change, and the app can close before a throttled write.
+  const unthrottledOptions = { ...options, persister: createPersister(0) };
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'updated' && query.meta?.isLocal) void persistQueryClientSave(unthrottledOptions);
   });
 
   return {
@@ -63,7 +74,7 @@ export async function openProfileCache(
       isErased = true;
       stopPersisting();
       queryClient.clear();
-      await persister.removeClient();
+      await options.persister.removeClient();
     },
   };
 }

@@ -9,7 +9,7 @@ import { saveNoticeRead } from './noticeReads';
 export const pendingReadsOptions = queryOptions<NoticeRead[]>({
   queryKey: ['pendingNoticeReads'],
   queryFn: skipToken,
-  meta: { isPersisted: true },
+  meta: { isPersisted: true, isLocal: true },
 });
 
 function getPendingReads(queryClient: QueryClient): NoticeRead[] {
