@@ -13,3 +13,8 @@ export function getInitials(fullName: string): string {
   const [lastInitial = ''] = otherWords.at(-1) ?? '';
   return (firstInitial + lastInitial).toUpperCase();
 }
+
+/** Adds a zero-width space, so that a long address wraps before "@" instead of inside a word. */
+export function formatEmailForDisplay(email: string): string {
+  return email.replace('@', '\u200B@');
+}

@@ -1,3 +1,4 @@
+import { formatEmailForDisplay } from '@cavalletto/domain/people/names';
 import type { Profile } from '@cavalletto/domain/people/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,21 +14,14 @@ import { Row } from '../ui/Row';
 export function AccountCard({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const programme = useRecord('programmes', profile.programmeId ?? undefined, 'never');
-  const [localPart, domain] = profile.email.split('@');
   return (
     <Card>
       <Row>
         <Avatar fullName={profile.fullName} />
         <View style={styles.text}>
-          {/* Two parts, so that a long address wraps at "@" instead of inside a word. */}
-          <View accessible aria-label={profile.email} style={styles.email}>
-            <AppText variant="bodyStrong" style={styles.emailPart}>
-              {localPart}
-            </AppText>
-            <AppText variant="bodyStrong" style={styles.emailPart}>
-              @{domain}
-            </AppText>
-          </View>
+          <AppText variant="bodyStrong" aria-label={profile.email}>
+            {formatEmailForDisplay(profile.email)}
+          </AppText>
           <AppText variant="caption" color="textSecondary">
             {t(profile.identitySubject ? 'people.account.signedIn' : 'people.account.notSignedIn')}
           </AppText>
@@ -53,8 +47,4 @@ export function AccountCard({ profile }: { profile: Profile }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  text: { flex: 1 },
-  email: { flexDirection: 'row', flexWrap: 'wrap' },
-  emailPart: { maxWidth: '100%' },
-});
+const styles = StyleSheet.create({ text: { flex: 1 } });

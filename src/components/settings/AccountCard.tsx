@@ -1,3 +1,4 @@
+import { formatEmailForDisplay } from '@cavalletto/domain/people/names';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,7 +19,11 @@ export function AccountCard(): ReactNode {
   return (
     <>
       <Card style={styles.card}>
-        <ListRow title={fullName} subtitle={email} leading={<Avatar fullName={fullName} />} />
+        <ListRow
+          title={fullName}
+          subtitle={formatEmailForDisplay(email)}
+          leading={<Avatar fullName={fullName} />}
+        />
         <Button
           variant="dangerTinted"
           isCompact

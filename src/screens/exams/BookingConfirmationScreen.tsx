@@ -1,4 +1,4 @@
-import { getFirstName } from '@cavalletto/domain/people/names';
+import { formatEmailForDisplay, getFirstName } from '@cavalletto/domain/people/names';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -61,7 +61,7 @@ export function BookingConfirmationScreen({
         <BookingTicket exam={exam}>
           <ListRow
             title={t('settings.confirmationSent')}
-            subtitle={email}
+            subtitle={formatEmailForDisplay(email)}
             leading={<IconTile icon="mail-outline" />}
           />
           {exam.booking.status === 'booked' && <ReminderRow exam={exam} />}

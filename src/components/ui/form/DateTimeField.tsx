@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useFormatDate } from '../../../hooks/common/useFormatDate';
+import { useIsNarrowScreen } from '../../../hooks/common/useIsNarrowScreen';
 import { FieldButton } from './FieldButton';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
@@ -32,7 +33,9 @@ export function DateTimeField<Values extends FieldValues, Input>({
   const formatDate = useFormatDate();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
+  const isNarrowScreen = useIsNarrowScreen();
   const value: number = field.value;
+  const icon = mode === 'date' ? 'calendar-outline' : 'time-outline';
 
   function applySelection(selection: number): void {
     const dateKey = toDateKey(mode === 'date' ? selection : value);
@@ -51,7 +54,7 @@ export function DateTimeField<Values extends FieldValues, Input>({
       <FieldButton
         label={label}
         valueText={upperFirst(formatDate(value, mode === 'date' ? dateStyle : 'time'))}
-        icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+        icon={isNarrowScreen ? undefined : icon}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -10,7 +10,7 @@ interface FieldButtonProps {
   label: string;
   /** Undefined while nothing is selected. */
   valueText: string | undefined;
-  icon: IconName;
+  icon?: IconName;
   isDisabled?: boolean;
   onPress: () => void;
 }
@@ -50,7 +50,7 @@ export function FieldButton({
           {valueText ?? t('common.form.choose')}
         </AppText>
       </View>
-      <Icon name={isDisabled ? 'lock-closed-outline' : icon} size={18} />
+      {icon && <Icon name={isDisabled ? 'lock-closed-outline' : icon} size={18} />}
     </Touchable>
   );
 }
