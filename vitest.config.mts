@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     // A zone far from Europe/Rome exposes any use of the process's own.
     env: { TZ: 'America/Los_Angeles' },
+    // A new process for each file spends more time on imports than on tests.
+    isolate: false,
     projects: [
       { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'] } },
       {

@@ -6,11 +6,13 @@ import {
   query,
   where,
 } from 'firebase/firestore';
-import { expect, it } from 'vitest';
-import { listAllowedClients } from './rulesEnvironment';
+import { beforeAll, expect, it } from 'vitest';
+import { listAllowedClients, startRulesEnvironment } from './rulesEnvironment';
 
 const EMPLOYEES = ['teacher', 'substitute', 'otherTeacher', 'staff'];
 const ACTIVE_PROFILES = ['owner', 'classmate', 'otherStudent', ...EMPLOYEES];
+
+beforeAll(startRulesEnvironment);
 
 it.each([
   ['profiles/owner', ['owner', 'staff']],

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, type Firestore, setDoc, setLogLevel } from 'firebase/firestore';
-import { afterAll, beforeAll } from 'vitest';
 
 const student = {
   role: 'student',
@@ -62,11 +61,11 @@ export const DOCUMENTS = {
 };
 
 const clientsByName = new Map<string, Firestore>();
-let environment;
 
-beforeAll(async () => {
+/** Stores `DOCUMENTS` and connects each kind of client. Returns the teardown, for `beforeAll`. */
+export async function startRulesEnvironment() {
   setLogLevel('silent');
-  environment = await initializeTestEnvironment({
+  const environment = await initializeTestEnvironment({
     projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
     firestore: { rules: readFileSync('firestore.rules', 'utf8') },
   });
@@ -89,9 +88,8 @@ beforeAll(async () => {
     environment.authenticatedContext('owner', outdatedClaims).firestore(),
   );
   clientsByName.set('signedOut', environment.unauthenticatedContext().firestore());
-});
-
-afterAll(() => environment.cleanup());
+  return () => environment.cleanup();
+}
 
 /** Runs `operation` as each kind of client, and returns the names of those that the rules allow. */
 export async function listAllowedClients(operation: (firestore: Firestore) => Promise<unknown>) {

@@ -1,6 +1,8 @@
 import { deleteDoc, doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
-import { describe, expect, it } from 'vitest';
-import { DOCUMENTS, listAllowedClients } from './rulesEnvironment';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { DOCUMENTS, listAllowedClients, startRulesEnvironment } from './rulesEnvironment';
+
+beforeAll(startRulesEnvironment);
 
 describe.each(Object.entries(DOCUMENTS))('%s', (path, fields) => {
   it('cannot be copied to a new id by any client', async () => {

@@ -1,14 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { Query, Transaction } from 'firebase-admin/firestore';
+// Runs before each server test file.
 import { afterEach } from 'vitest';
 import { clearDatabase } from '../../dev/server/clearDatabase';
-import { emulatorEnvironment } from '../../dev/server/emulatorEnvironment';
-import { assertNoMissingIndexes, watchAdminQueries } from './indexes/indexGuard';
+import { assertNoMissingIndexes } from './indexes/indexGuard';
+import { WORKER_PROJECT_ID } from './serverWorkerSetup';
 
-// Each test file has its own emulator project, so files run in parallel and fire no trigger.
-const projectId = `demo-${randomUUID().slice(0, 8)}`;
-Object.assign(process.env, emulatorEnvironment, { GCLOUD_PROJECT: projectId });
-
-watchAdminQueries({ Query, Transaction });
 afterEach(assertNoMissingIndexes);
-afterEach(() => clearDatabase(projectId));
+afterEach(() => clearDatabase(WORKER_PROJECT_ID));
