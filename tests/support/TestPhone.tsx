@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Profile } from '@cavalletto/domain/people/types';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
@@ -65,7 +65,7 @@ export class TestPhone {
   async closeApp() {
     if (!this.backend) return;
     const unnamedControls = listUnnamedControls();
-    cleanup();
+    await cleanupAsync();
     // deleteApp waits for Auth's start-up request.
     this.stalledRequestRejecters.forEach((reject) => reject(new TypeError('App closed')));
     await deleteApp(this.backend.auth.app);
