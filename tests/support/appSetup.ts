@@ -1,5 +1,4 @@
 import 'react-native-gesture-handler/jestSetup';
-import { timeoutManager } from '@tanstack/react-query';
 // TestPhone inspects the last screen of a test before it unmounts the app.
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { configure } from '@testing-library/react-native';
@@ -9,14 +8,6 @@ import { assertNoMissingIndexes } from './indexes/indexGuard';
 Object.assign(process.env, emulatorEnvironment);
 globalThis.fetch = globalThis.nodeFetch;
 configure({ asyncUtilTimeout: 30_000 });
-
-// The query cache's 5-minute garbage collection timers would keep the process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
