@@ -92,6 +92,7 @@ const en = {
     firstRecorded: 'First recorded',
   },
   effects: {
+    loading: 'Checking the study plan…',
     pass: '{{module}} becomes passed and adds {{credits}}.',
     gradeChange: '{{module}} stays passed, with {{credits}}.',
     resit: 'The module stays in progress, and the student can book another date.',
@@ -262,6 +263,7 @@ const it: typeof en = {
     firstRecorded: 'Prima registrazione',
   },
   effects: {
+    loading: 'Verifica del piano di studi…',
     pass: 'Il corso {{module}} risulta superato e vale {{credits}}.',
     gradeChange: 'Il corso {{module}} resta superato, con {{credits}}.',
     resit: 'Il corso resta da superare, e si può prenotare un altro appello.',

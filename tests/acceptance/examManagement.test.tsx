@@ -13,6 +13,7 @@ import {
   createEnrolledStudent,
   createEnrolment,
   createExamSession,
+  createLesson,
   createModule,
   createRoom,
   createStaff,
@@ -121,6 +122,23 @@ describe('outcomes', () => {
     await screen.findByText('Giulia Ferri: Failed');
     await pressButton(/Giulia Ferri/);
     expect(await screen.findByText('Wrong row')).toBeOnTheScreen();
+  });
+
+  it('states the effect on the study plan only once the enrolment has loaded', async () => {
+    const effect = /^Pittura 2 becomes passed/;
+    const { module } = await createBookedExam(buildPastSchedule());
+    // Without a lesson, Calendar's set-up checklist puts the enrolment in the cache.
+    await createLesson(module);
+    await openRosterAsStaff('Awaiting outcomes');
+    await screen.findByRole('button', { name: /Giulia Ferri/ });
+    await phone.setNetworkState('stalled');
+
+    await pressButton(/Giulia Ferri/);
+
+    await screen.findByText('Checking the study plan…');
+    expect(screen.queryByText(effect)).not.toBeOnTheScreen();
+    await phone.setNetworkState('online');
+    expect(await screen.findByText(effect)).toBeOnTheScreen();
   });
 
   it('asks for confirmation before the exam has started', async () => {

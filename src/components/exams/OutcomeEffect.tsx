@@ -9,6 +9,7 @@ import { useRecord } from '../../hooks/common/useRecords';
 import { Banner, type BannerProps } from '../ui/Banner';
 
 const EFFECT_BANNERS = {
+  loading: { tone: 'neutral', icon: 'time-outline' },
   pass: { tone: 'primary', icon: 'ribbon-outline' },
   gradeChange: { tone: 'primary', icon: 'ribbon-outline' },
   resit: { tone: 'neutral', icon: 'refresh-outline' },
@@ -19,8 +20,9 @@ const EFFECT_BANNERS = {
 function getEffect(
   outcome: Outcome,
   booking: Booking,
-  enrolment: Enrolment | null,
+  enrolment: Enrolment | null | undefined,
 ): keyof typeof EFFECT_BANNERS {
+  if (enrolment === undefined) return 'loading';
   if (enrolment?.state === 'passed' && enrolment.passedBookingId !== booking.id) return 'otherPass';
   if (booking.outcome === 'passed') return outcome === 'passed' ? 'gradeChange' : 'passWithdrawn';
   return outcome === 'passed' ? 'pass' : 'resit';
@@ -37,7 +39,7 @@ interface OutcomeEffectProps {
 export function OutcomeEffect({ outcome, booking, module }: OutcomeEffectProps): ReactNode {
   const { t } = useTranslation();
   const enrolmentId = getEnrolmentId(booking.studentId, module.id);
-  const enrolment = useRecord('enrolments', enrolmentId, 'never').data ?? null;
+  const enrolment = useRecord('enrolments', enrolmentId, 'never').data;
   const effect = getEffect(outcome, booking, enrolment);
   const credits = t('common.credits', { count: enrolment?.earnedCredits ?? module.credits });
   return (
