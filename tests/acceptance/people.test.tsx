@@ -22,6 +22,7 @@ import {
   selectTime,
   typeText,
 } from '../support/interactions';
+import { addLesson } from '../support/lessonCalls';
 import { phone } from '../support/TestPhone';
 
 async function openPeople() {
@@ -137,4 +138,18 @@ it('marks a module as passed with its grade and date', async () => {
   await screen.findByText('Marked as passed');
   expect(await screen.findByText('28/30')).toBeOnTheScreen();
   expect(screen.getByText('Passed on 10 Jun 2025, recorded by the office.')).toBeOnTheScreen();
+});
+
+it('lists the modules that a teacher leads or substitutes in, and no other', async () => {
+  const { id: teacherId } = await createTeacher({ fullName: 'Davide Marino' });
+  await createModule({ title: 'Scultura 1', teacherId });
+  await addLesson(await createModule({ title: 'Scultura 2' }), { teacherId });
+  await createModule({ title: 'Scultura 3', teacherId, isArchived: true });
+  await createModule({ title: 'Scultura 4' });
+  await openPeople();
+
+  await pressButton(/Davide Marino/);
+
+  const titles = await screen.findAllByText(/^Scultura/);
+  expect(titles.map(({ props }) => props.children)).toEqual(['Scultura 1', 'Scultura 2']);
 });

@@ -1,9 +1,9 @@
 import { compareText } from '@cavalletto/domain/common/search';
+import type { Profile } from '@cavalletto/domain/people/types';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLiveQuery } from '../../hooks/common/useLiveQuery';
-import { queryCatalogue } from '../../services/modules/catalogueQueries';
+import { useRecords } from '../../hooks/common/useRecords';
 import { Badge } from '../ui/Badge';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryFallback } from '../ui/QueryFallback';
@@ -11,15 +11,14 @@ import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
 import { ModuleSummaryRow } from './ModuleSummaryRow';
 
-export function TaughtModules({ teacherId }: { teacherId: string }): ReactNode {
+export function TaughtModules({ teacher }: { teacher: Profile }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: catalogue, error } = useLiveQuery(queryCatalogue('modules'));
-  if (!catalogue) return <QueryFallback error={error} skeleton="rows" />;
+  const { data: modulesById, error } = useRecords('modules', teacher.moduleIds, 'never');
+  if (!modulesById) return <QueryFallback error={error} skeleton="rows" />;
 
-  const modules = catalogue
+  const modules = [...modulesById.values()]
     .filter((module) => !module.isArchived)
-    .filter((module) => [module.teacherId, ...module.substituteTeacherIds].includes(teacherId))
     .sort((first, second) => compareText(first.title, second.title));
   if (modules.length === 0) {
     return (
@@ -46,7 +45,7 @@ export function TaughtModules({ teacherId }: { teacherId: string }): ReactNode {
             key={module.id}
             module={module}
             trailing={
-              module.teacherId !== teacherId && (
+              module.teacherId !== teacher.id && (
                 <Badge tone="neutral" label={t('people.record.substitute')} />
               )
             }

@@ -6,9 +6,8 @@ import { sumBy } from 'es-toolkit';
 import { useServices } from '../../contexts/ServicesContext';
 import type { Backend } from '../../services/firebase/backend';
 import { callFunction } from '../../services/firebase/callFunction';
-import { queryCatalogue } from '../../services/modules/catalogueQueries';
 import { combineQueries, mapQuery, type QueryState } from '../common/queryState';
-import { useLiveQuery } from '../common/useLiveQuery';
+import { useRecordBatches } from '../common/useRecordBatches';
 
 export interface CohortPreview extends Omit<CallableOutput<'previewCohort'>, 'modules'> {
   modules: { module: Module; missingCount: number }[];
@@ -38,16 +37,17 @@ export function useCohortPreview(
     // Fetches again on return from a screen that added students or modules.
     subscribed: useIsFocused(),
   });
+  const moduleIds = data?.modules.map(({ moduleId }) => moduleId);
   const sources = combineQueries({
     preview: { data, error },
-    catalogue: useLiveQuery(queryCatalogue('modules')),
+    modulesById: useRecordBatches('modules', moduleIds),
   });
 
-  const state = mapQuery(sources, ({ preview, catalogue }) => ({
+  const state = mapQuery(sources, ({ preview, modulesById }) => ({
     ...preview,
     missingCount: sumBy(preview.modules, ({ missingCount }) => missingCount),
     modules: preview.modules.flatMap(({ moduleId, missingCount }) => {
-      const module = catalogue.find(({ id }) => id === moduleId);
+      const module = modulesById.get(moduleId);
       return module ? { module, missingCount } : [];
     }),
   }));

@@ -28,7 +28,7 @@ function PersonDetails({ profile }: { profile: Profile }): ReactNode {
     <ScreenScrollView>
       <AccountCard profile={profile} />
       {profile.role === 'student' && <StudentRecord student={profile} />}
-      {profile.role === 'teacher' && <TaughtModules teacherId={profile.id} />}
+      {profile.role === 'teacher' && <TaughtModules teacher={profile} />}
       {profile.role === 'staff' && profile.isActive && (
         <Banner tone="primary" icon="key-outline" message={t('people.form.roleHints.staff')} />
       )}
