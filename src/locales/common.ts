@@ -51,6 +51,7 @@ const en = {
   },
   form: {
     choose: 'Choose…',
+    optionsFailed: 'The list did not load. Check your connection.',
     checkFields: 'Check the highlighted fields.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered has not been saved and will be lost.',
@@ -121,6 +122,7 @@ const it: typeof en = {
   },
   form: {
     choose: 'Scegli…',
+    optionsFailed: 'L’elenco non si è caricato. Controlla la connessione.',
     checkFields: 'Controlla i campi evidenziati.',
     discardTitle: 'Scartare le modifiche?',
     discardMessage: 'Quello che hai inserito non è stato salvato e andrà perso.',

@@ -1,5 +1,6 @@
+import { REQUEST_TIMEOUT_MS } from '@cavalletto/domain/common/contract';
 import { parseAcademyTime } from '@cavalletto/domain/common/time';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ServerClock } from '../../src/services/firebase/ServerClock';
 import { createEnrolledStudent, createModule, createRoom, createStaff } from '../support/fixtures';
 import {
@@ -140,4 +141,55 @@ it('restores a lesson after cancelling it', async () => {
 
   await screen.findByText('Back on the calendar');
   expect(await screen.findByText('Scheduled')).toBeOnTheScreen();
+});
+
+describe('a picker whose options have not arrived', () => {
+  beforeEach(async () => {
+    await addLesson(module);
+    await openLessonAsStaff();
+    await screen.findByRole('button', { name: 'Edit' });
+  });
+
+  function findRoomField(text: string) {
+    return screen.findByRole(
+      'button',
+      { name: 'Room', value: { text } },
+      { timeout: 2 * REQUEST_TIMEOUT_MS },
+    );
+  }
+
+  it('says that it is loading', async () => {
+    await phone.setNetworkState('stalled');
+
+    await pressButton('Edit');
+
+    expect(await findRoomField('Loading')).toBeDisabled();
+  });
+
+  it('says that the phone is offline', async () => {
+    await phone.setNetworkState('stalled');
+    await pressButton('Edit');
+
+    await phone.setNetworkState('offline');
+
+    expect(await findRoomField('You are offline')).toBeDisabled();
+  });
+
+  it('shows its value when the network returns', async () => {
+    await phone.setNetworkState('stalled');
+    await pressButton('Edit');
+
+    await phone.setNetworkState('online');
+
+    expect(await findRoomField('Aula 4')).toBeEnabled();
+  });
+
+  it('offers to try again after the timeout', async () => {
+    await phone.setNetworkState('stalled');
+    await pressButton('Edit');
+
+    fireEvent.press(await findRoomField('Try again'));
+
+    expect(await findRoomField('Loading')).toBeOnTheScreen();
+  });
 });

@@ -101,6 +101,19 @@ test('teacher calendar', async ({ locale, page, preview, t }) => {
   await preview.captureScreen('calendar-week');
 });
 
+test('pickers without options', async ({ context, page, preview, t }) => {
+  await preview.signIn('Paola Rinaldi');
+  await preview.pressButton(/^Anatomia artistica 2/);
+  await page.getByRole('button', { name: t('common.edit'), exact: true }).waitFor();
+  await page.route('**/Listen/**', () => undefined);
+  await preview.pressButton(t('common.edit'));
+  await preview.captureScreen('calendar-form-loading', { isLoading: true });
+  await preview.waitForText(t('common.form.optionsFailed'));
+  await preview.captureScreen('calendar-form-load-error');
+  await context.setOffline(true);
+  await preview.captureScreen('calendar-form-offline');
+});
+
 test('staff calendar', async ({ page, preview, t }) => {
   await preview.signIn('Paola Rinaldi');
   await preview.captureScreen('calendar-staff');

@@ -7,7 +7,8 @@ import {
   useRoomOptions,
   useTeacherOptions,
 } from '../../hooks/modules/useCatalogueOptions';
-import { SelectField, type SelectFieldProps } from '../ui/form/SelectField';
+import { QuerySelectField } from '../ui/form/QuerySelectField';
+import type { SelectFieldProps } from '../ui/form/SelectField';
 
 type CatalogueFieldProps<Values extends FieldValues, Input> = Omit<
   SelectFieldProps<Values, Input, string>,
@@ -25,11 +26,11 @@ export function ModuleField<Values extends FieldValues, Input>(
     onPress: () => navigation.navigate('ModuleForm'),
   };
   return (
-    <SelectField
+    <QuerySelectField
       {...props}
       label={t('common.fields.module')}
-      options={options ?? []}
-      emptyAction={options && emptyAction}
+      options={options}
+      emptyAction={emptyAction}
     />
   );
 }
@@ -45,11 +46,11 @@ export function RoomField<Values extends FieldValues, Input>(
     onPress: () => navigation.navigate('RoomForm'),
   };
   return (
-    <SelectField
+    <QuerySelectField
       {...props}
       label={t('common.fields.room')}
-      options={options ?? []}
-      emptyAction={options && emptyAction}
+      options={options}
+      emptyAction={emptyAction}
     />
   );
 }
@@ -65,11 +66,11 @@ export function TeacherField<Values extends FieldValues, Input>(
     onPress: () => navigation.navigate('PersonForm', { role: 'teacher' }),
   };
   return (
-    <SelectField
+    <QuerySelectField
       {...props}
       label={t('common.fields.teacher')}
-      options={options ?? []}
-      emptyAction={options && emptyAction}
+      options={options}
+      emptyAction={emptyAction}
     />
   );
 }

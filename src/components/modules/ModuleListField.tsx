@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../contexts/ThemeContext';
 import { useModuleOptions } from '../../hooks/modules/useCatalogueOptions';
+import { FieldFallback } from '../ui/form/FieldFallback';
 import type { FieldProps } from '../ui/form/fieldProps';
 import { MultiSelectField } from '../ui/form/MultiSelectField';
 import { IconButton } from '../ui/IconButton';
@@ -30,13 +31,16 @@ export function ModuleListField<Values extends FieldValues, Input>({
   const selectedIds: string[] = useWatch(fieldProps);
   // An archived module stays an option after it is deselected, so that a wrong tap can be undone.
   const [initialIds] = useState(selectedIds);
-  const options = useModuleOptions(...initialIds)?.filter(({ value }) => value !== excludedId);
-  if (options?.length === 0) return fallback;
+  const { data: allOptions, error } = useModuleOptions(...initialIds);
+  if (!allOptions) return <FieldFallback label={fieldProps.label} error={error} />;
+
+  const options = allOptions.filter(({ value }) => value !== excludedId);
+  if (options.length === 0) return fallback;
 
   return (
     <MultiSelectField
       {...fieldProps}
-      options={options ?? []}
+      options={options}
       valueText={
         selectedIds.length > 0
           ? t('modules.moduleCount', { count: selectedIds.length })

@@ -10,6 +10,7 @@ import { useRecords } from '../../hooks/common/useRecords';
 import { useModuleOptions } from '../../hooks/modules/useCatalogueOptions';
 import { queryStudentEnrolments } from '../../services/study-plan/queries';
 import { FieldButton } from '../ui/form/FieldButton';
+import { FieldFallback } from '../ui/form/FieldFallback';
 import { FieldFrame } from '../ui/form/FieldFrame';
 import { MultiSelectField } from '../ui/form/MultiSelectField';
 import { ListRow } from '../ui/ListRow';
@@ -76,12 +77,14 @@ export function ModuleSelectionField({ control }: EnrolmentFieldProps): ReactNod
   const enrolments = useLiveQuery(
     firstStudentId && !secondStudentId ? queryStudentEnrolments(firstStudentId) : undefined,
   );
-  const options = useModuleOptions()?.filter(
+  const { data: allOptions, error } = useModuleOptions();
+  if (!allOptions) return <FieldFallback label={t('people.enrol.modules')} error={error} />;
+
+  const options = allOptions.filter(
     ({ value }) =>
       field.value.includes(value) || !enrolments.data?.some(({ moduleId }) => moduleId === value),
   );
-
-  if (options?.length === 0) {
+  if (options.length === 0) {
     return (
       <FieldFrame errorMessage={fieldState.error?.message} hint={t('people.enrol.noModules')}>
         <FieldButton
@@ -98,7 +101,7 @@ export function ModuleSelectionField({ control }: EnrolmentFieldProps): ReactNod
       control={control}
       name="moduleIds"
       label={t('people.enrol.modules')}
-      options={options ?? []}
+      options={options}
       valueText={count > 0 ? t('modules.moduleCount', { count }) : undefined}
       renderSelectedOption={({ value }) => {
         const module = modules.data?.get(value);

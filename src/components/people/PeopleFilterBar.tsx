@@ -15,7 +15,7 @@ export interface FilterProps {
 export function CohortChips({ filter, onChange }: FilterProps): ReactNode {
   const { t } = useTranslation();
   const yearOptions = useYearOptions();
-  const programmeOptions = useProgrammeOptions(filter.programmeId) ?? [];
+  const programmeOptions = useProgrammeOptions(filter.programmeId).data ?? [];
   return (
     <>
       <FilterChip

@@ -3,9 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { mapQuery } from '../../hooks/common/queryState';
 import { useProgrammeOptions } from '../../hooks/people/useProgrammeOptions';
 import { useYearOptions } from '../../hooks/people/useYearOptions';
 import { FieldRow } from '../ui/form/FieldRow';
+import { QuerySelectField } from '../ui/form/QuerySelectField';
 import { SelectField } from '../ui/form/SelectField';
 import { TextField } from '../ui/form/TextField';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -21,8 +23,10 @@ export function StudentFields({ control, storedProgrammeId }: StudentFieldsProps
   const { t } = useTranslation();
   const navigation = useNavigation();
   const yearOptions = useYearOptions();
-  const programmeOptions = useProgrammeOptions(storedProgrammeId);
   const noProgrammeOption = { value: null, label: t('people.form.noProgramme') };
+  const programmeOptions = mapQuery(useProgrammeOptions(storedProgrammeId), (options) =>
+    options.length > 0 ? [noProgrammeOption, ...options] : [],
+  );
   const addProgrammeAction = {
     label: t('people.cohort.addProgramme'),
     onPress: () => navigation.navigate('ProgrammeForm'),
@@ -46,13 +50,13 @@ export function StudentFields({ control, storedProgrammeId }: StudentFieldsProps
           autoCorrect={false}
         />
       </FieldRow>
-      <SelectField
+      <QuerySelectField
         control={control}
         name="programmeId"
         label={t('people.fields.programme')}
         hint={t('people.form.programmeHint')}
-        options={programmeOptions?.length ? [noProgrammeOption, ...programmeOptions] : []}
-        emptyAction={programmeOptions && addProgrammeAction}
+        options={programmeOptions}
+        emptyAction={addProgrammeAction}
       />
     </>
   );

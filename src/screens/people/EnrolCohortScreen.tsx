@@ -9,6 +9,7 @@ import { AcademicYearField } from '../../components/people/AcademicYearField';
 import { CohortSummary } from '../../components/people/CohortSummary';
 import { PromptCard } from '../../components/people/PromptCard';
 import { FooterNote } from '../../components/ui/FooterNote';
+import { QuerySelectField } from '../../components/ui/form/QuerySelectField';
 import { SelectField } from '../../components/ui/form/SelectField';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
@@ -76,17 +77,15 @@ export function EnrolCohortScreen({ navigation }: StackScreenProps<'EnrolCohort'
       }
     >
       <ScreenScrollView>
-        <SelectField
+        <QuerySelectField
           control={control}
           name="programmeId"
           label={t('people.fields.programme')}
-          options={programmeOptions ?? []}
-          emptyAction={
-            programmeOptions && {
-              label: t('people.cohort.addProgramme'),
-              onPress: () => navigation.navigate('ProgrammeForm'),
-            }
-          }
+          options={programmeOptions}
+          emptyAction={{
+            label: t('people.cohort.addProgramme'),
+            onPress: () => navigation.navigate('ProgrammeForm'),
+          }}
           onChange={submission.clearFailure}
         />
         <SelectField

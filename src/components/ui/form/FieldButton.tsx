@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import { useTheme } from '../../../contexts/ThemeContext';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -12,7 +13,8 @@ interface FieldButtonProps {
   valueText: string | undefined;
   icon?: IconName;
   isDisabled?: boolean;
-  onPress: () => void;
+  isLoading?: boolean;
+  onPress?: () => void;
 }
 
 /** The content of a FieldFrame that opens a picker. */
@@ -21,13 +23,15 @@ export function FieldButton({
   valueText,
   icon,
   isDisabled = false,
+  isLoading = false,
   onPress,
 }: FieldButtonProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
 
   function openPicker(): void {
     Keyboard.dismiss();
-    onPress();
+    onPress?.();
   }
 
   return (
@@ -50,6 +54,7 @@ export function FieldButton({
           {valueText ?? t('common.form.choose')}
         </AppText>
       </View>
+      {isLoading && <ActivityIndicator color={colors.textSecondary} />}
       {icon && <Icon name={isDisabled ? 'lock-closed-outline' : icon} size={18} />}
     </Touchable>
   );
