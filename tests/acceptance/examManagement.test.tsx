@@ -124,21 +124,34 @@ describe('outcomes', () => {
     expect(await screen.findByText('Wrong row')).toBeOnTheScreen();
   });
 
-  it('states the effect on the study plan only once the enrolment has loaded', async () => {
-    const effect = /^Pittura 2 becomes passed/;
-    const { module } = await createBookedExam(buildPastSchedule());
-    // Without a lesson, Calendar's set-up checklist puts the enrolment in the cache.
-    await createLesson(module);
-    await openRosterAsStaff('Awaiting outcomes');
-    await screen.findByRole('button', { name: /Giulia Ferri/ });
-    await phone.setNetworkState('stalled');
+  describe('before the enrolment has loaded', () => {
+    const LOADING_TEXT = 'Checking the study plan…';
+    const EFFECT_TEXT = /^Pittura 2 becomes passed/;
 
-    await pressButton(/Giulia Ferri/);
+    beforeEach(async () => {
+      const { module } = await createBookedExam(buildPastSchedule());
+      // Without a lesson, Calendar's set-up checklist puts the enrolment in the cache.
+      await createLesson(module);
+      await openRosterAsStaff('Awaiting outcomes');
+      await screen.findByRole('button', { name: /Giulia Ferri/ });
+      await phone.setNetworkState('stalled');
+      await pressButton(/Giulia Ferri/);
+      await screen.findByText(LOADING_TEXT);
+    });
 
-    await screen.findByText('Checking the study plan…');
-    expect(screen.queryByText(effect)).not.toBeOnTheScreen();
-    await phone.setNetworkState('online');
-    expect(await screen.findByText(effect)).toBeOnTheScreen();
+    it('states the effect on the study plan only once it arrives', async () => {
+      expect(screen.queryByText(EFFECT_TEXT)).not.toBeOnTheScreen();
+
+      await phone.setNetworkState('online');
+
+      expect(await screen.findByText(EFFECT_TEXT)).toBeOnTheScreen();
+    });
+
+    it('removes the loading message when the phone goes offline', async () => {
+      await phone.setNetworkState('offline');
+
+      await waitFor(() => expect(screen.queryByText(LOADING_TEXT)).not.toBeOnTheScreen());
+    });
   });
 
   it('asks for confirmation before the exam has started', async () => {

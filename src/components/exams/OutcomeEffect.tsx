@@ -5,6 +5,7 @@ import { getEnrolmentId } from '@cavalletto/domain/study-plan/enrolment';
 import type { Enrolment } from '@cavalletto/domain/study-plan/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useRecord } from '../../hooks/common/useRecords';
 import { Banner, type BannerProps } from '../ui/Banner';
 
@@ -38,8 +39,12 @@ interface OutcomeEffectProps {
 /** States what saving `outcome` does to the student's study plan. */
 export function OutcomeEffect({ outcome, booking, module }: OutcomeEffectProps): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const enrolmentId = getEnrolmentId(booking.studentId, module.id);
-  const enrolment = useRecord('enrolments', enrolmentId, 'never').data;
+  const { data: enrolment, error } = useRecord('enrolments', enrolmentId, 'never');
+  const isEnrolmentUnavailable = enrolment === undefined && (!isOnline || error !== null);
+  if (isEnrolmentUnavailable) return null;
+
   const effect = getEffect(outcome, booking, enrolment);
   const credits = t('common.credits', { count: enrolment?.earnedCredits ?? module.credits });
   return (
